@@ -1,0 +1,54 @@
+import { z } from 'zod';
+
+import {
+  cueCountCheck,
+  cueDefinitionSchema,
+  groupDefinitionSchema,
+  stepDefinitionSchema,
+  timerDefinitionSchema,
+} from './definitionSchema';
+
+export const idSchema = z.string().min(1).max(64);
+export const dateTimeSchema = z.iso.datetime({ offset: true });
+
+const cueSchema = cueDefinitionSchema.extend({ id: idSchema });
+
+const stepSchema = stepDefinitionSchema.extend({
+  id: idSchema,
+  cues: z.array(cueSchema).check(cueCountCheck),
+});
+
+const groupSchema = groupDefinitionSchema.extend({
+  id: idSchema,
+  steps: z.array(stepSchema).min(1, 'emptyGroup'),
+});
+
+export const runControlsSchema = z.object({
+  showNext: z.boolean(),
+  showTotalRemaining: z.boolean(),
+  allowSkip: z.boolean(),
+  allowRestart: z.boolean(),
+});
+
+/** Validates each field alone. `validateTimer` adds the rules that span several fields. */
+export const timerSchema = timerDefinitionSchema.extend({
+  id: idSchema,
+  items: z.array(z.discriminatedUnion('kind', [stepSchema, groupSchema])).min(1, 'noSteps'),
+  runControls: runControlsSchema,
+  source: z.enum(['manual', 'ai', 'template']),
+  isFavorite: z.boolean().default(false),
+  templateId: idSchema.nullable().default(null),
+  createdAt: dateTimeSchema,
+  updatedAt: dateTimeSchema,
+  lastRunAt: dateTimeSchema.nullable(),
+});
+
+export type Cue = z.infer<typeof cueSchema>;
+export type Step = z.infer<typeof stepSchema>;
+export type RepeatGroup = z.infer<typeof groupSchema>;
+export type TimerItem = Step | RepeatGroup;
+export type RunControls = z.infer<typeof runControlsSchema>;
+export type Timer = z.infer<typeof timerSchema>;
+
+/** The fields that determine which steps run. */
+export type TimerSequence = Pick<Timer, 'items' | 'skipFinalStep'>;

@@ -1,0 +1,110 @@
+import { createFailure, createSuccess, type Result } from '../result';
+import type { CueDefinition } from './definitionSchema';
+import { TIMER_LIMITS } from './limits';
+import { countItems, hasGroup, listGroups, listSteps } from './timerItems';
+import { type Step, type Timer, timerSchema } from './timerSchema';
+import { getTimerTotals } from './timerTotals';
+
+const TIMER_ISSUE_CODES = [
+  'nameRequired',
+  'nameTooLong',
+  'labelTooLong',
+  'durationTooShort',
+  'durationTooLong',
+  'repeatOutOfRange',
+  'setCountOutOfRange',
+  'setRestTooLong',
+  'emptyGroup',
+  'noSteps',
+  'tooManyItems',
+  'tooManyFlatSteps',
+  'tooManyCues',
+  'cueOutsideStep',
+  'countdownOutOfRange',
+  'countdownLongerThanStep',
+  'roundsWithoutGroup',
+  'malformed',
+] as const;
+
+export type TimerIssueCode = (typeof TIMER_ISSUE_CODES)[number];
+
+export interface TimerIssue {
+  code: TimerIssueCode;
+  /** The location of the invalid value, such as `['items', 1, 'steps', 0, 'durationSec']`. */
+  path: PropertyKey[];
+}
+
+export const findCueIssueCode = (
+  cue: CueDefinition,
+  stepDurationSec: number,
+): TimerIssueCode | undefined => {
+  if (cue.type === 'vibration' && cue.vibrationPattern === null) return 'malformed';
+  if (cue.type === 'colorTransition' && cue.targetColor === null) return 'malformed';
+  if (cue.type === 'countdown') {
+    if (cue.countdownSec === null) return 'countdownOutOfRange';
+    if (cue.countdownSec > stepDurationSec) return 'countdownLongerThanStep';
+  }
+  return cue.offsetSec > stepDurationSec ? 'cueOutsideStep' : undefined;
+};
+
+const listCueIssues = (step: Step, stepPath: PropertyKey[]): TimerIssue[] =>
+  step.cues.flatMap((cue, cueIndex) => {
+    const code = findCueIssueCode(cue, step.durationSec);
+    return code ? { code, path: [...stepPath, 'cues', cueIndex] } : [];
+  });
+
+const hasDuplicateId = (entries: readonly { id: string }[]): boolean =>
+  entries.length > 1 && new Set(entries.map(({ id }) => id)).size < entries.length;
+
+/** Checks the rules that span several fields. `timer` may have fields that are out of range. */
+const listCrossFieldIssues = (timer: Timer): TimerIssue[] => {
+  const issues = timer.items.flatMap((item, itemIndex) =>
+    item.kind === 'step'
+      ? listCueIssues(item, ['items', itemIndex])
+      : item.steps.flatMap((step, stepIndex) =>
+          listCueIssues(step, ['items', itemIndex, 'steps', stepIndex]),
+        ),
+  );
+  if (countItems(timer.items) > TIMER_LIMITS.maxItemCount) {
+    issues.push({ code: 'tooManyItems', path: ['items'] });
+  }
+  if (getTimerTotals(timer).stepCount > TIMER_LIMITS.maxFlatStepCount) {
+    issues.push({ code: 'tooManyFlatSteps', path: ['items'] });
+  }
+  if (timer.progressMode === 'rounds' && !hasGroup(timer.items)) {
+    issues.push({ code: 'roundsWithoutGroup', path: ['progressMode'] });
+  }
+  const steps = listSteps(timer.items);
+  if (
+    hasDuplicateId([...listGroups(timer.items), ...steps]) ||
+    steps.some((step) => hasDuplicateId(step.cues))
+  ) {
+    issues.push({ code: 'malformed', path: ['items'] });
+  }
+  return issues;
+};
+
+const parseTimerFields = (value: unknown): Result<Timer, TimerIssue[]> => {
+  const parsed = timerSchema.safeParse(value);
+  if (parsed.success) return createSuccess(parsed.data);
+  return createFailure(
+    parsed.error.issues.map(({ message, path }) => ({
+      code: TIMER_ISSUE_CODES.find((code) => code === message) ?? 'malformed',
+      path,
+    })),
+  );
+};
+
+/** Validates untrusted `value`. The returned timer has defaults applied and no unknown keys. */
+export const validateTimer = (value: unknown): Result<Timer, TimerIssue[]> => {
+  const parsed = parseTimerFields(value);
+  if (!parsed.isOk) return parsed;
+  const issues = listCrossFieldIssues(parsed.value);
+  return issues.length === 0 ? parsed : createFailure(issues);
+};
+
+/** Lists field and cross-field issues together, so that the Editor can mark all of them at once. */
+export const listTimerIssues = (timer: Timer): TimerIssue[] => {
+  const parsed = parseTimerFields(timer);
+  return [...(parsed.isOk ? [] : parsed.error), ...listCrossFieldIssues(timer)];
+};
