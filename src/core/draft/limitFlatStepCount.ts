@@ -1,38 +1,40 @@
 import { createTransientTimer } from './createTransientTimer';
 import type { RepairState } from './repairValues';
-import type { TimerDefinition } from '../timer/definitionSchema';
+import type { ItemDefinition, TimerDefinition } from '../timer/definitionSchema';
 import { TIMER_LIMITS } from '../timer/limits';
 import { getTimerTotals } from '../timer/timerTotals';
 
-type GroupCountField = 'numberOfSets' | 'repeat';
+interface GroupLimits {
+  maxSetCount: number;
+  maxRepeatCount: number;
+}
 
-const hasTooManyFlatSteps = (definition: TimerDefinition): boolean =>
-  getTimerTotals(createTransientTimer(definition)).stepCount > TIMER_LIMITS.maxFlatStepCount;
-
-/** Decrements the highest values of `field` until `definition` fits or all of them are 1. */
-const reduceGroupCounts = (
-  definition: TimerDefinition,
-  field: GroupCountField,
-): TimerDefinition => {
-  const highestCount = Math.max(
-    ...definition.items.map((item) => (item.kind === 'group' ? item[field] : 1)),
-  );
-  if (highestCount <= 1 || !hasTooManyFlatSteps(definition)) return definition;
-
-  const items = definition.items.map((item) =>
-    item.kind === 'group' && item[field] === highestCount
-      ? { ...item, [field]: highestCount - 1 }
+const clampGroups = <Item extends ItemDefinition>(items: Item[], limits: GroupLimits): Item[] =>
+  items.map((item) =>
+    item.kind === 'group'
+      ? {
+          ...item,
+          numberOfSets: Math.min(item.numberOfSets, limits.maxSetCount),
+          repeat: Math.min(item.repeat, limits.maxRepeatCount),
+        }
       : item,
   );
-  return reduceGroupCounts({ ...definition, items }, field);
-};
 
-/** Removes sets, then rounds, until `definition` fits `maxFlatStepCount`. It keeps every item. */
+/** Lowers the highest set counts, then repeat counts, until `definition` fits `maxFlatStepCount`. */
 export const limitFlatStepCount = (
   definition: TimerDefinition,
   state: RepairState,
 ): TimerDefinition => {
-  if (!hasTooManyFlatSteps(definition)) return definition;
-  state.wasAdjusted = true;
-  return reduceGroupCounts(reduceGroupCounts(definition, 'numberOfSets'), 'repeat');
+  const timer = createTransientTimer(definition);
+  const limits: GroupLimits = { ...TIMER_LIMITS };
+  const countFlatSteps = (): number =>
+    getTimerTotals({ ...timer, items: clampGroups(timer.items, limits) }).stepCount;
+
+  // This ends at one set of one round at the latest, since maxItemCount < maxFlatStepCount.
+  while (countFlatSteps() > TIMER_LIMITS.maxFlatStepCount) {
+    if (limits.maxSetCount > 1) limits.maxSetCount -= 1;
+    else limits.maxRepeatCount -= 1;
+    state.wasAdjusted = true;
+  }
+  return { ...definition, items: clampGroups(definition.items, limits) };
 };
