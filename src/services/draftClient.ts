@@ -21,7 +21,7 @@ export interface DraftClient {
   ) => Promise<Result<unknown, DraftFailure>>;
 }
 
-const REQUEST_TIMEOUT_MS = 30_000;
+export const DRAFT_REQUEST_TIMEOUT_MS = 30_000;
 
 const FAILURES_BY_STATUS: Partial<Record<number, DraftFailure>> = {
   422: 'notATimer',
@@ -35,14 +35,14 @@ const classifyError = (error: unknown, elapsedMs: number): DraftFailure => {
   if (error.response) return FAILURES_BY_STATUS[error.response.status] ?? 'serverError';
   // On Android, React Native flags only a SocketTimeoutException as a timeout, so OkHttp's call
   // timeout arrives as a network error. `elapsedMs` identifies it.
-  const isTimeout = error.code === AxiosError.ETIMEDOUT || elapsedMs >= REQUEST_TIMEOUT_MS;
+  const isTimeout = error.code === AxiosError.ETIMEDOUT || elapsedMs >= DRAFT_REQUEST_TIMEOUT_MS;
   return isTimeout ? 'timeout' : 'unreachable';
 };
 
 export const createHttpDraftClient = (baseUrl: string): DraftClient => {
   const httpClient = createAxios({
     baseURL: baseUrl,
-    timeout: REQUEST_TIMEOUT_MS,
+    timeout: DRAFT_REQUEST_TIMEOUT_MS,
     transitional: { clarifyTimeoutError: true },
     // React Native's XMLHttpRequest defaults to `true`, which stores and sends cookies.
     withCredentials: false,
