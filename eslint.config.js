@@ -27,6 +27,7 @@ const importZones = [
     from: './src/navigation',
     except: ['./routes.ts'],
   },
+  { target: [...LAYERS, 'navigation'].map((layer) => `./src/${layer}`), from: './src/shell' },
   { target: ['./src', './index.ts'], from: ['./dev', './test', './server'] },
   { target: './server', from: ['./dev', './test'] },
   { target: './server', from: './src', except: ['./core'] },

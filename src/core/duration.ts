@@ -12,3 +12,17 @@ export const formatDuration = (durationSec: number): string => {
   const seconds = padTwoDigits(totalSeconds % SECONDS_PER_MINUTE);
   return hours > 0 ? `${hours}:${padTwoDigits(minutes)}:${seconds}` : `${minutes}:${seconds}`;
 };
+
+const getIncrementSec = (durationSec: number): number => {
+  if (durationSec < 10) return 1;
+  if (durationSec < 120) return 5;
+  if (durationSec < 600) return 15;
+  return durationSec < SECONDS_PER_HOUR ? 60 : 300;
+};
+
+/** Returns the next round duration above or below `durationSec`. Long durations move faster. */
+export const getAdjacentDuration = (durationSec: number, direction: 1 | -1): number => {
+  const incrementSec = getIncrementSec(direction > 0 ? durationSec : durationSec - 1);
+  const roundIncrements = direction > 0 ? Math.floor : Math.ceil;
+  return (roundIncrements(durationSec / incrementSec) + direction) * incrementSec;
+};

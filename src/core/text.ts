@@ -12,3 +12,8 @@ export const createTextMatcher = (query: string): ((text: string) => boolean) =>
   const normalizedQuery = normalizeForSearch(query.trim());
   return (text) => normalizedQuery === '' || normalizeForSearch(text).includes(normalizedQuery);
 };
+
+export const countUtf8Bytes = (text: string): number => new TextEncoder().encode(text).length;
+
+export const capitalizeText = (text: string): string =>
+  text.charAt(0).toUpperCase() + text.slice(1);

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { groupDefinitionSchema, stepDefinitionSchema } from '../timer/definitionSchema';
 import { TIMER_LIMITS } from '../timer/limits';
 import { runControlsSchema } from '../timer/timerSchema';
 
@@ -7,13 +8,14 @@ export const COLOR_SCHEMES = ['system', 'light', 'dark'] as const;
 export const ACCENT_IDS = ['apricot', 'mint', 'sky', 'lilac', 'lemon'] as const;
 export const LANGUAGES = ['en', 'es', 'pt'] as const;
 
-const durationSchema = z.int().max(TIMER_LIMITS.maxDurationSec);
+/** Zero omits the step. */
+const optionalDurationSchema = z.int().min(0).max(TIMER_LIMITS.maxDurationSec, 'durationTooLong');
 
-const quickTimerSchema = z.object({
-  prepareSec: durationSchema.min(0),
-  workSec: durationSchema.min(1),
-  restSec: durationSchema.min(0),
-  roundCount: z.int().min(1).max(TIMER_LIMITS.maxRepeatCount),
+export const quickTimerSchema = z.object({
+  prepareSec: optionalDurationSchema,
+  workSec: stepDefinitionSchema.shape.durationSec,
+  restSec: optionalDurationSchema,
+  roundCount: groupDefinitionSchema.shape.repeat,
 });
 
 export const settingsSchema = z.object({

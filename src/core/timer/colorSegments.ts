@@ -1,3 +1,4 @@
+import { sumValues } from '../math';
 import { flattenTimer } from './flattenTimer';
 import type { TimerSequence } from './timerSchema';
 import { getTimerTotals, listColorTotals } from './timerTotals';
@@ -16,7 +17,24 @@ export const listColorSegments = (timer: TimerSequence): ColorSegment[] => {
   const segments: ColorSegment[] = isSequenceReadable
     ? flattenTimer(timer).map(({ step }) => step)
     : listColorTotals(timer);
+  return segments.map(({ color, durationSec }) => ({ color, durationSec }));
+};
+
+export interface ColorRange {
+  color: string;
+  /** Shares of the total duration, from 0 to 1. */
+  startRatio: number;
+  endRatio: number;
+}
+
+export const listColorRanges = (segments: readonly ColorSegment[]): ColorRange[] => {
+  const totalSec = sumValues(segments, ({ durationSec }) => durationSec);
+  let elapsedSec = 0;
   return segments
     .filter(({ durationSec }) => durationSec > 0)
-    .map(({ color, durationSec }) => ({ color, durationSec }));
+    .map(({ color, durationSec }) => {
+      const startRatio = elapsedSec / totalSec;
+      elapsedSec += durationSec;
+      return { color, startRatio, endRatio: elapsedSec / totalSec };
+    });
 };

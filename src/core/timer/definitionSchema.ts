@@ -32,8 +32,6 @@ export const cueDefinitionSchema = z.object({
     .default(null),
 });
 
-export const cueCountCheck = z.maxLength(TIMER_LIMITS.maxCueCount, 'tooManyCues');
-
 export const stepDefinitionSchema = z.object({
   kind: z.literal('step'),
   label: labelSchema,
@@ -43,7 +41,7 @@ export const stepDefinitionSchema = z.object({
     .max(TIMER_LIMITS.maxDurationSec, 'durationTooLong'),
   color: colorSchema,
   isManualAdvance: z.boolean().default(false),
-  cues: z.array(cueDefinitionSchema).check(cueCountCheck),
+  cues: z.array(cueDefinitionSchema).max(TIMER_LIMITS.maxCueCount, 'tooManyCues'),
 });
 
 export const groupDefinitionSchema = z.object({

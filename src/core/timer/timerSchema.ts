@@ -1,27 +1,33 @@
 import { z } from 'zod';
 
 import {
-  cueCountCheck,
   cueDefinitionSchema,
   groupDefinitionSchema,
   stepDefinitionSchema,
   timerDefinitionSchema,
 } from './definitionSchema';
+import { TIMER_LIMITS } from './limits';
 
 export const idSchema = z.string().min(1).max(64);
 export const dateTimeSchema = z.iso.datetime({ offset: true });
+
+// Lengths are checked before elements, so that an oversized array is refused without parsing it.
+const cueListSchema = z.array(z.unknown()).max(TIMER_LIMITS.maxCueCount, 'tooManyCues');
+const itemListSchema = z.array(z.unknown()).max(TIMER_LIMITS.maxItemCount, 'tooManyItems');
 
 const cueSchema = cueDefinitionSchema.extend({ id: idSchema });
 
 const stepSchema = stepDefinitionSchema.extend({
   id: idSchema,
-  cues: z.array(cueSchema).check(cueCountCheck),
+  cues: cueListSchema.pipe(z.array(cueSchema)),
 });
 
 const groupSchema = groupDefinitionSchema.extend({
   id: idSchema,
-  steps: z.array(stepSchema).min(1, 'emptyGroup'),
+  steps: itemListSchema.pipe(z.array(stepSchema).min(1, 'emptyGroup')),
 });
+
+const itemSchema = z.discriminatedUnion('kind', [stepSchema, groupSchema]);
 
 export const runControlsSchema = z.object({
   showNext: z.boolean(),
@@ -33,7 +39,7 @@ export const runControlsSchema = z.object({
 /** Validates each field alone. `validateTimer` adds the rules that span several fields. */
 export const timerSchema = timerDefinitionSchema.extend({
   id: idSchema,
-  items: z.array(z.discriminatedUnion('kind', [stepSchema, groupSchema])).min(1, 'noSteps'),
+  items: itemListSchema.pipe(z.array(itemSchema).min(1, 'noSteps')),
   runControls: runControlsSchema,
   source: z.enum(['manual', 'ai', 'template']),
   isFavorite: z.boolean().default(false),

@@ -1,3 +1,5 @@
+import type { ZodType } from 'zod';
+
 import { createFailure, createSuccess, type Result } from '../result';
 import type { CueDefinition } from './definitionSchema';
 import { TIMER_LIMITS } from './limits';
@@ -84,12 +86,24 @@ const listCrossFieldIssues = (timer: Timer): TimerIssue[] => {
   return issues;
 };
 
+const parseIssueCode = (message: string): TimerIssueCode =>
+  TIMER_ISSUE_CODES.find((code) => code === message) ?? 'malformed';
+
+/** Checks one field while it is being edited. `fieldSchema` comes from a definition's shape. */
+export const findFieldIssueCode = (
+  fieldSchema: ZodType,
+  value: unknown,
+): TimerIssueCode | undefined => {
+  const issue = fieldSchema.safeParse(value).error?.issues[0];
+  return issue && parseIssueCode(issue.message);
+};
+
 const parseTimerFields = (value: unknown): Result<Timer, TimerIssue[]> => {
   const parsed = timerSchema.safeParse(value);
   if (parsed.success) return createSuccess(parsed.data);
   return createFailure(
     parsed.error.issues.map(({ message, path }) => ({
-      code: TIMER_ISSUE_CODES.find((code) => code === message) ?? 'malformed',
+      code: parseIssueCode(message),
       path,
     })),
   );
