@@ -1,0 +1,19 @@
+import { AppState } from 'react-native';
+
+export type Unsubscribe = () => void;
+
+export interface AppLifecycle {
+  isActive: () => boolean;
+  /** `listener` can receive the same value twice in a row: iOS leaves `active` in two steps. */
+  subscribe: (listener: (isActive: boolean) => void) => Unsubscribe;
+}
+
+export const appLifecycle: AppLifecycle = {
+  isActive: () => AppState.currentState === 'active',
+  subscribe: (listener) => {
+    const subscription = AppState.addEventListener('change', (state) => {
+      listener(state === 'active');
+    });
+    return () => subscription.remove();
+  },
+};
