@@ -1,0 +1,71 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+
+import { clampNumber } from '@/core/math';
+import { SIZES } from '@/theme/metrics';
+import { TEXT_STYLES } from '@/theme/typography';
+
+import { NumberInput } from './NumberInput';
+import { StepperFrame } from './StepperFrame';
+import { Typography } from './Typography';
+import { Row } from '../layout/Stack';
+
+const MAX_DIGIT_COUNT = 5;
+const INPUT_WIDTH = 56;
+
+interface NumberStepperProps {
+  label: string;
+  value: number;
+  minimum: number;
+  maximum: number;
+  unit?: string;
+  onFocus?: () => void;
+  /** The buttons stay in range. A typed value may not, so that the caller can name the limit. */
+  onChange: (value: number) => void;
+}
+
+export const NumberStepper = ({
+  label,
+  value,
+  minimum,
+  maximum,
+  unit,
+  onFocus,
+  onChange,
+}: NumberStepperProps): ReactNode => {
+  const { fontScale } = useWindowDimensions();
+  const hasUnit = unit !== undefined;
+  return (
+    <StepperFrame
+      valueName={label}
+      onStep={(direction) => onChange(clampNumber(value + direction, minimum, maximum))}
+    >
+      <Row gap="xs">
+        <NumberInput
+          label={label}
+          displayText={String(value)}
+          maxLength={MAX_DIGIT_COUNT}
+          textStyle={TEXT_STYLES.button}
+          style={[
+            styles.input,
+            { width: INPUT_WIDTH * fontScale },
+            hasUnit && styles.inputWithUnit,
+          ]}
+          onFocus={onFocus}
+          onChangeNumber={onChange}
+        />
+        {hasUnit && (
+          <Typography variant="button" style={styles.unit} aria-hidden>
+            {unit}
+          </Typography>
+        )}
+      </Row>
+    </StepperFrame>
+  );
+};
+
+const styles = StyleSheet.create({
+  input: { minHeight: SIZES.touchTarget, textAlign: 'center' },
+  inputWithUnit: { textAlign: 'right' },
+  unit: { minWidth: SIZES.touchTarget },
+});
