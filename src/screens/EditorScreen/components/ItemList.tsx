@@ -1,0 +1,94 @@
+import {
+  memo,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+  useImperativeHandle,
+  useMemo,
+  useState,
+} from 'react';
+import { Gesture } from 'react-native-gesture-handler';
+import ReorderableList from 'react-native-reorderable-list';
+
+import { PAGE_LIST_PROPS } from '@/components/layout/layoutStyles';
+import { locateIssues } from '@/core/editor/locateIssues';
+import { type ItemRow, listItemRows } from '@/core/timer/itemRows';
+import { moveEditorRow } from '@/state/editorActions';
+import { useEditorStore } from '@/state/editorStore';
+import { SIZES, SPACING } from '@/theme/metrics';
+
+import { EmptyItemList } from './EmptyItemList';
+import { GroupFooterRow } from './GroupFooterRow';
+import { GroupHeaderRow } from './GroupHeaderRow';
+import { ItemMenu, type MenuTarget } from './ItemMenu';
+import { NameSection } from './NameSection';
+import { OptionsSection } from './OptionsSection';
+import { StepRow } from './StepRow';
+import { useIssueScroll } from '../hooks/useIssueScroll';
+
+/** Drags start only in the column of handles, which leaves the rest to scrolling and going back. */
+const HANDLE_COLUMN = { right: 0, width: SIZES.touchTarget + 2 * SPACING.lg };
+
+export interface ItemListHandle {
+  scrollToFirstIssue: () => void;
+}
+
+export const ItemList = memo(function ItemList({ ref }: { ref: Ref<ItemListHandle> }): ReactNode {
+  const items = useEditorStore(({ timer }) => timer.items);
+  const rows = useMemo(() => listItemRows(items), [items]);
+
+  // Rows show no issues until the first Save. From then on, issues follow each edit.
+  const checkedTimer = useEditorStore((state) => (state.hasAttemptedSave ? state.timer : null));
+  const issuesByItemId = useMemo(() => checkedTimer && locateIssues(checkedTimer), [checkedTimer]);
+
+  const { listRef, scrollToFirstIssue, handleUnmeasuredRow } = useIssueScroll();
+  useImperativeHandle(ref, () => ({ scrollToFirstIssue }));
+
+  const [panGesture] = useState(() => Gesture.Pan().hitSlop(HANDLE_COLUMN));
+  const [draggedItemId, setDraggedItemId] = useState<string | null>(null);
+  const [menuTarget, setMenuTarget] = useState<MenuTarget | null>(null);
+
+  const renderRow = ({ item: row }: { item: ItemRow }): ReactElement => {
+    const isGroupDragged = row.group?.id === draggedItemId;
+    const sharedProps = {
+      issueCode: issuesByItemId?.get(row.key),
+      isGroupDragged,
+      onOpenMenu: setMenuTarget,
+      onDragChange: setDraggedItemId,
+    };
+    switch (row.kind) {
+      case 'step':
+        return (
+          <StepRow
+            step={row.step}
+            stepNumber={row.stepNumber}
+            isInGroup={row.group !== null}
+            {...sharedProps}
+          />
+        );
+      case 'groupHeader':
+        return <GroupHeaderRow group={row.group} {...sharedProps} />;
+      case 'groupFooter':
+        return <GroupFooterRow groupId={row.group.id} isGroupDragged={isGroupDragged} />;
+    }
+  };
+
+  return (
+    <>
+      <ReorderableList
+        ref={listRef}
+        data={rows}
+        keyExtractor={({ key }) => key}
+        renderItem={renderRow}
+        panGesture={panGesture}
+        onReorder={({ from, to }) => moveEditorRow(from, to)}
+        onScrollToIndexFailed={handleUnmeasuredRow}
+        ListHeaderComponent={NameSection}
+        ListEmptyComponent={EmptyItemList}
+        ListFooterComponent={OptionsSection}
+        {...PAGE_LIST_PROPS}
+      />
+      {menuTarget && <ItemMenu {...menuTarget} onClose={() => setMenuTarget(null)} />}
+    </>
+  );
+});
