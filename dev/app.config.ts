@@ -10,6 +10,7 @@ const config: ExpoConfig = {
   platforms: ['ios', 'android', 'web'],
   orientation: 'default',
   userInterfaceStyle: 'automatic',
+  web: { favicon: require.resolve('../assets/images/icon-dark.png') },
 };
 
 export default config;

@@ -1,4 +1,4 @@
-import type { StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { ThemeColors } from './colors';
 import { useTheme } from './theme';
@@ -10,7 +10,7 @@ export const defineStyles = <Styles extends StyleSheet.NamedStyles<Styles>>(
   const stylesByColors = new WeakMap<ThemeColors, Styles>();
 
   const getStyles = (colors: ThemeColors): Styles => {
-    const styles = stylesByColors.get(colors) ?? buildStyles(colors);
+    const styles = stylesByColors.get(colors) ?? StyleSheet.create(buildStyles(colors));
     stylesByColors.set(colors, styles);
     return styles;
   };

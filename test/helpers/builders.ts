@@ -79,3 +79,38 @@ export const buildIntervalTimer = (overrides = {}) =>
 /** 50 rounds of 100 steps: the 5,000-step limit. */
 export const buildLongestTimer = (stepOverrides = {}) =>
   buildTimer({ items: [buildGroup({ repeat: 50, steps: buildSteps(100, stepOverrides) })] });
+
+export const buildSession = (overrides = {}) => ({
+  id: createTestId(),
+  timerId: 'deleted-timer',
+  timerName: 'Intervals',
+  outcome: 'completed',
+  startedAt: '2027-01-09T12:00:00.000Z',
+  endedAt: '2027-01-09T12:01:30.000Z',
+  elapsedSec: 90,
+  pausedSec: 0,
+  stepCount: 6,
+  completedStepCount: 6,
+  roundCount: 3,
+  completedRoundCount: 3,
+  wasStoppedInRound: false,
+  colorTimes: [
+    { color: STEP_COLORS.red, label: 'Work', durationSec: 60 },
+    { color: STEP_COLORS.blue, label: 'Rest', durationSec: 30 },
+  ],
+  segments: [
+    [STEP_COLORS.red, 60],
+    [STEP_COLORS.blue, 30],
+  ],
+  remainingSec: 0,
+  ...overrides,
+});
+
+/** Encodes each value as it is stored. A string is kept as is, so that it can be corrupt. */
+export const buildStoredTexts = (valuesByKey) =>
+  Object.fromEntries(
+    Object.entries(valuesByKey).map(([key, value]) => [
+      key,
+      typeof value === 'string' ? value : JSON.stringify(value),
+    ]),
+  );

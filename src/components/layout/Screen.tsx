@@ -6,8 +6,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { defineStyles } from '@/theme/defineStyles';
 import { SIZES, SPACING } from '@/theme/metrics';
 
-import { layoutStyles } from './layoutStyles';
 import { Column } from './Stack';
+import { usePageScrollProps } from './usePageScrollProps';
 
 interface ScreenProps {
   header?: ReactNode;
@@ -22,9 +22,10 @@ interface ScreenProps {
 export const Screen = ({ header, footer, hasOwnList, children }: ScreenProps): ReactNode => {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const pageScrollProps = usePageScrollProps();
   const [footerHeight, setFooterHeight] = useState(0);
   // The footer's own padding counts toward the safe area.
-  const bottomInset = footer ? Math.max(insets.bottom - SPACING.sm, 0) : insets.bottom;
+  const bottomInset = footer ? Math.max(insets.bottom - SPACING.sm, 0) : 0;
 
   return (
     <View style={[styles.page, { paddingTop: insets.top, paddingBottom: bottomInset }]}>
@@ -32,11 +33,7 @@ export const Screen = ({ header, footer, hasOwnList, children }: ScreenProps): R
       {hasOwnList ? (
         <Column isFlexible>{children}</Column>
       ) : (
-        <KeyboardAwareScrollView
-          bottomOffset={footerHeight + SIZES.control}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={layoutStyles.pageContent}
-        >
+        <KeyboardAwareScrollView bottomOffset={footerHeight + SIZES.control} {...pageScrollProps}>
           <Column gap="xl" style={styles.sections}>
             {children}
           </Column>

@@ -4,11 +4,21 @@ import type { Session } from './sessionSchema';
 import { isRunCompleted } from '../run/runPosition';
 import { type ClockReading, convertToEpochMs } from '../run/runSnapshot';
 import type { Run } from '../run/runState';
-import { listColorSegments } from '../timer/colorSegments';
+import { type ColorSegment, MAX_SEQUENCE_SEGMENT_COUNT } from '../timer/colorSegments';
 import type { NumberedStep } from '../timer/flattenTimer';
 import { getTimerTotals, listColorTotals } from '../timer/timerTotals';
 
 const roundToSeconds = (durationMs: number): number => Math.round(durationMs / MS_PER_SECOND);
+
+/** Lists the steps that `run` passed, followed by the part that it ran of the step where it stopped. */
+const listReachedSegments = ({ flatSteps, state }: Run): ColorSegment[] =>
+  flatSteps.slice(0, state.flatIndex + 1).map(({ step }, index) => ({
+    color: step.color,
+    durationSec:
+      index < state.flatIndex
+        ? step.durationSec
+        : Math.min(roundToSeconds(state.pausedElapsedMs), step.durationSec),
+  }));
 
 /** Summarizes a finished `run`. `formatStepNames` labels the steps that share a color. */
 export const createSession = (
@@ -20,7 +30,6 @@ export const createSession = (
   const { flatIndex, elapsedMsByColor, runStartedAt, stepStartedAt: runEndedAt } = run.state;
   const totals = getTimerTotals(timer);
   const elapsedMs = sumValues(Object.values(elapsedMsByColor), (colorMs) => colorMs);
-  const elapsedSec = roundToSeconds(elapsedMs);
 
   const stoppedStep = flatSteps[flatIndex];
   const reachedSec = stoppedStep?.startSec ?? totals.durationSec;
@@ -35,7 +44,8 @@ export const createSession = (
       durationSec: roundToSeconds(elapsedMsByColor[color] ?? 0),
     }))
     .filter(({ durationSec }) => durationSec > 0);
-  const segments = isRunCompleted(run) ? listColorSegments(timer) : colorTimes;
+  const reachedSegments = listReachedSegments(run);
+  const segments = flatSteps.length <= MAX_SEQUENCE_SEGMENT_COUNT ? reachedSegments : colorTimes;
 
   return {
     id: run.id,
@@ -44,7 +54,7 @@ export const createSession = (
     outcome: isRunCompleted(run) ? 'completed' : 'stopped',
     startedAt: new Date(convertToEpochMs(runStartedAt, clockReading)).toISOString(),
     endedAt: new Date(convertToEpochMs(runEndedAt, clockReading)).toISOString(),
-    elapsedSec,
+    elapsedSec: roundToSeconds(elapsedMs),
     pausedSec: roundToSeconds(runEndedAt - runStartedAt - elapsedMs),
     stepCount: totals.stepCount,
     completedStepCount: flatIndex,
@@ -53,6 +63,6 @@ export const createSession = (
     wasStoppedInRound: (stoppedStep?.round?.endSec ?? 0) > reachedSec,
     colorTimes,
     segments: segments.map(({ color, durationSec }) => [color, durationSec]),
-    remainingSec: Math.max(totals.durationSec - Math.max(reachedSec, elapsedSec), 0),
+    remainingSec: totals.durationSec - sumValues(reachedSegments, ({ durationSec }) => durationSec),
   };
 };

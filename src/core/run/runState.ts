@@ -12,7 +12,7 @@ export const runStateSchema = z.object({
   runStartedAt: z.int(),
   /** Moves forward by the length of each pause. In a finished run, it is the end time. */
   stepStartedAt: z.int(),
-  /** The elapsed time of the current step while the run is paused. */
+  /** The elapsed time of the current step while the run is paused or stopped. */
   pausedElapsedMs: z.int().min(0),
   /** The sum of the ±10 s adjustments to this pass over the current step. */
   stepExtensionMs: z.int(),

@@ -98,7 +98,10 @@ export const rewindStep: RunTransition = (run, nowMs) =>
   enterStep(run, Math.max(run.state.flatIndex - 1, 0), nowMs);
 
 export const stopRun: RunTransition = (run, nowMs) =>
-  updateRunState(enterStep(run, run.state.flatIndex, nowMs), { status: 'finished' });
+  updateRunState(enterStep(run, run.state.flatIndex, nowMs), {
+    status: 'finished',
+    pausedElapsedMs: getStepElapsedMs(run, nowMs),
+  });
 
 const adjustStep = (run: Run, nowMs: number, deltaSec: number): Run => {
   if (getCurrentStep(run).step.isManualAdvance) return run;

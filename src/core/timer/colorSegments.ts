@@ -9,7 +9,7 @@ export interface ColorSegment {
 }
 
 /** Above this count, the segments of a strip or ring are too thin to read. */
-const MAX_SEQUENCE_SEGMENT_COUNT = 36;
+export const MAX_SEQUENCE_SEGMENT_COUNT = 36;
 
 /** Returns the segments of a strip or ring: the run sequence, or time by color if it is long. */
 export const listColorSegments = (timer: TimerSequence): ColorSegment[] => {

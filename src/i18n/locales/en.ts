@@ -494,7 +494,7 @@ export const en = {
     speech: 'Speak step names',
     speechAndroidHint: 'Speech plays even when your phone is muted',
     silentMode: 'Play in silent mode',
-    silentModeOffHint: "Off: sound follows your phone's mute setting",
+    silentModeOffHint: 'Off: sound follows the mute setting',
     silentModeOnHint: 'Alerts on a locked phone still follow the mute setting',
     appearanceSection: 'Appearance',
     colorSchemes: {

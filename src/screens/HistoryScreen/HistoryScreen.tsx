@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList } from 'react-native';
 
-import { PAGE_LIST_PROPS } from '@/components/layout/layoutStyles';
+import { usePageListProps } from '@/components/layout/usePageScrollProps';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { SearchHeader } from '@/components/layout/SearchHeader';
@@ -21,6 +21,7 @@ import { styles } from './styles';
 
 export const HistoryScreen = (): ReactNode => {
   const { t, i18n } = useTranslation();
+  const pageListProps = usePageListProps();
   const todayStartMs = useTodayStartMs();
   const [query, setQuery] = useState<string | null>(null);
   const { sessions, days, status, loadMore, retryLoad } = useSessionDays(query ?? '');
@@ -76,7 +77,7 @@ export const HistoryScreen = (): ReactNode => {
         ListFooterComponentStyle={styles.footer}
         stickySectionHeadersEnabled={false}
         onEndReached={loadMore}
-        {...PAGE_LIST_PROPS}
+        {...pageListProps}
       />
     </Screen>
   );

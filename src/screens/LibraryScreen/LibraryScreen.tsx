@@ -2,7 +2,7 @@ import { type ReactNode, useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 
-import { PAGE_LIST_PROPS } from '@/components/layout/layoutStyles';
+import { usePageListProps } from '@/components/layout/usePageScrollProps';
 import { Screen } from '@/components/layout/Screen';
 import { SearchHeader } from '@/components/layout/SearchHeader';
 import { useExclusiveAction } from '@/components/ui/useExclusiveAction';
@@ -29,6 +29,7 @@ const INITIAL_CARD_COUNT = 6;
 
 export const LibraryScreen = (): ReactNode => {
   const { t } = useTranslation();
+  const pageListProps = usePageListProps();
   const navigation = useStackNavigation();
   const timers = useTimers();
   const startTimer = useExclusiveAction(useRunLauncher().startTimer);
@@ -82,7 +83,7 @@ export const LibraryScreen = (): ReactNode => {
         ListFooterComponent={isBrowsing ? TemplateGrid : null}
         ListFooterComponentStyle={styles.templates}
         initialNumToRender={INITIAL_CARD_COUNT}
-        {...PAGE_LIST_PROPS}
+        {...pageListProps}
       />
       {menuTimer && (
         <TimerMenu

@@ -10,7 +10,7 @@ import {
 import { Gesture } from 'react-native-gesture-handler';
 import ReorderableList from 'react-native-reorderable-list';
 
-import { PAGE_LIST_PROPS } from '@/components/layout/layoutStyles';
+import { usePageListProps } from '@/components/layout/usePageScrollProps';
 import { locateIssues } from '@/core/editor/locateIssues';
 import { type ItemRow, listItemRows } from '@/core/timer/itemRows';
 import { moveEditorRow } from '@/state/editorActions';
@@ -34,6 +34,7 @@ export interface ItemListHandle {
 }
 
 export const ItemList = memo(function ItemList({ ref }: { ref: Ref<ItemListHandle> }): ReactNode {
+  const pageListProps = usePageListProps();
   const items = useEditorStore(({ timer }) => timer.items);
   const rows = useMemo(() => listItemRows(items), [items]);
 
@@ -86,7 +87,7 @@ export const ItemList = memo(function ItemList({ ref }: { ref: Ref<ItemListHandl
         ListHeaderComponent={NameSection}
         ListEmptyComponent={EmptyItemList}
         ListFooterComponent={OptionsSection}
-        {...PAGE_LIST_PROPS}
+        {...pageListProps}
       />
       {menuTarget && <ItemMenu {...menuTarget} onClose={() => setMenuTarget(null)} />}
     </>

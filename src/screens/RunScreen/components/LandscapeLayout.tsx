@@ -22,7 +22,7 @@ import { StepTime } from './StepTime';
 import { BackButton, PauseButton, RestartButton, SkipButton, StopButton } from './TransportButtons';
 
 /** Digits are 70% as tall as their font size, so the font can exceed the area's height. */
-const FONT_SIZE_PER_HEIGHT = 1.2;
+const FONT_SIZE_PER_HEIGHT = 1.12;
 
 export const LandscapeLayout = (): ReactNode => {
   const { t } = useTranslation();
@@ -64,7 +64,7 @@ export const LandscapeLayout = (): ReactNode => {
             <PauseButton />
             <SkipButton />
           </Row>
-          <Row style={styles.secondTransportRow}>
+          <Row style={styles.transportRow}>
             <StopButton />
             <RestartButton />
           </Row>

@@ -39,15 +39,11 @@ export const PortraitLayout = (): ReactNode => {
       <NextStepPanel />
       <LockableControls>
         <Row style={styles.transportRow}>
-          <Row isFlexible style={styles.transportSide}>
-            <StopButton />
-            <BackButton />
-          </Row>
+          <StopButton />
+          <BackButton />
           <PauseButton />
-          <Row isFlexible style={styles.transportSide}>
-            <SkipButton />
-            <RestartButton />
-          </Row>
+          <SkipButton />
+          <RestartButton />
         </Row>
       </LockableControls>
     </Column>

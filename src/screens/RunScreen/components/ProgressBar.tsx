@@ -21,7 +21,10 @@ const ProgressSegment = ({
   const fillPosition = useAnimatedStyle(() => {
     const barRatio = startRatio + (endRatio - startRatio) * stepProgress.get();
     const segmentRatio = Math.min(Math.max(barRatio * segmentCount - segmentIndex, 0), 1);
-    return { transform: [{ translateX: `${(segmentRatio - 1) * 100}%` }] };
+    return {
+      opacity: segmentRatio > 0 ? 1 : 0,
+      transform: [{ translateX: `${(segmentRatio - 1) * 100}%` }],
+    };
   });
 
   return (

@@ -16,7 +16,7 @@ import { StepTime } from './StepTime';
 
 // Proportions of the gauge's diameter.
 const DIAL_HEIGHT_RATIO = 0.87;
-const TIME_WIDTH_RATIO = 0.8;
+const TIME_WIDTH_RATIO = 0.77;
 const TIME_FONT_RATIO = 0.44;
 const BADGE_TOP_RATIO = 0.15;
 
@@ -32,7 +32,7 @@ export const StepDial = ({ width, height }: { width: number; height: number }): 
   // A long name shrinks to half the size, then wraps. The gauge stays where it is.
   const maxNameSize = isCompact ? 42 : 56;
   const fittedNameSize = Math.floor(width / (name.length * AVERAGE_LETTER_WIDTH_EM));
-  const nameHeight = maxNameSize * 1.45;
+  const nameHeight = maxNameSize * (isCompact ? 1.4 : 1.6);
   const fittedDiameter = Math.min(width * 0.94, (height - nameHeight) / DIAL_HEIGHT_RATIO);
   const diameter = Math.max(fittedDiameter, MIN_DIAMETER);
   const dialHeight = diameter * DIAL_HEIGHT_RATIO;

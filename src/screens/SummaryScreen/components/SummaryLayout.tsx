@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 
-import { PAGE_LIST_PROPS } from '@/components/layout/layoutStyles';
+import { usePageListProps } from '@/components/layout/usePageScrollProps';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { Section } from '@/components/layout/Section';
@@ -39,6 +39,7 @@ export const SummaryLayout = ({
   onStart,
 }: SummaryLayoutProps): ReactNode => {
   const { t } = useTranslation();
+  const pageListProps = usePageListProps();
   const startOnce = useExclusiveAction(onStart);
   const rows = listItemRows(timer.items).filter(({ kind }) => kind !== 'groupFooter');
 
@@ -75,7 +76,7 @@ export const SummaryLayout = ({
         }
         ListFooterComponent={MuteSettingLink}
         initialNumToRender={INITIAL_ROW_COUNT}
-        {...PAGE_LIST_PROPS}
+        {...pageListProps}
       />
     </Screen>
   );

@@ -1,0 +1,58 @@
+import { expect } from '@playwright/test';
+
+import { buildStoredTexts } from '../helpers/builders';
+
+const LONG_PRESS_MS = 1000;
+
+/** Drives the browser preview by role and accessible name. */
+export const createAppDriver = (page, fontScale = 1) => {
+  // Sheets and dialogs come last in the document, above the screen that opened them.
+  const getControl = (name, role = 'button') => page.getByRole(role, { name, exact: true }).last();
+  const tapControl = (name, role = 'button') => getControl(name, role).click();
+
+  return {
+    getControl,
+    tapControl,
+    holdControl: (name) => getControl(name).click({ delay: LONG_PRESS_MS }),
+    fillField: (name, text) => getControl(name, 'textbox').fill(text),
+    getText: (text) => page.getByText(text, { exact: true }).filter({ visible: true }).last(),
+    getLabel: (label) => page.getByLabel(label, { exact: true }).filter({ visible: true }).last(),
+
+    /** Taps a control that closes its sheet, and waits until the sheet is gone. */
+    tapSheetControl: async (name) => {
+      await page.getByRole('dialog').getByRole('button', { name, exact: true }).click();
+      await expect(page.locator('[aria-modal]:not([role])')).toHaveCount(0);
+    },
+
+    /** `storedValues` seeds storage once, so that a reload keeps what the app wrote. */
+    openApp: async (storedValues = {}, previewOptions = {}) => {
+      await page.addInitScript((texts) => {
+        if (localStorage.length === 0) Object.assign(localStorage, texts);
+      }, buildStoredTexts(storedValues));
+      await page.goto(`/?${new URLSearchParams({ ...previewOptions, fontScale })}`);
+    },
+
+    readStoredValue: (key) => page.evaluate((name) => JSON.parse(localStorage.getItem(name)), key),
+
+    pickFile: async (controlName, name, text) => {
+      const fileChooser = page.waitForEvent('filechooser');
+      await tapControl(controlName);
+      await (
+        await fileChooser
+      ).setFiles({ name, mimeType: 'application/json', buffer: Buffer.from(text) });
+    },
+
+    setVisibility: (visibilityState) =>
+      page.evaluate((value) => {
+        Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+        document.dispatchEvent(new Event('visibilitychange'));
+      }, visibilityState),
+
+    failWrites: () =>
+      page.evaluate(() => {
+        Storage.prototype.setItem = () => {
+          throw new Error('Injected write failure');
+        };
+      }),
+  };
+};
