@@ -2,14 +2,15 @@ import type { TFunction } from 'i18next';
 import type { ZodType } from 'zod';
 
 import { formatDuration } from '@/core/duration';
+import type { ColorTime } from '@/core/history/sessionSchema';
 import type { QuickTimerValues } from '@/core/settings/settingsSchema';
 import type { NumberedStep } from '@/core/timer/flattenTimer';
 import { TIMER_LIMITS } from '@/core/timer/limits';
 import { findStepColorName } from '@/core/timer/stepColors';
 import type { StepPresetLabels } from '@/core/timer/stepPresets';
 import { getStepNumber } from '@/core/timer/timerItems';
-import type { RepeatGroup, Step, TimerItem } from '@/core/timer/timerSchema';
-import type { TimerTotals } from '@/core/timer/timerTotals';
+import type { RepeatGroup, Step, TimerItem, TimerSequence } from '@/core/timer/timerSchema';
+import { listColorTotals, type TimerTotals } from '@/core/timer/timerTotals';
 import { findFieldIssueCode, type TimerIssueCode } from '@/core/timer/validateTimer';
 
 const MAX_LISTED_NAME_COUNT = 2;
@@ -85,3 +86,10 @@ export const formatSkippedStep = (t: TFunction, items: readonly TimerItem[], ste
   t('editor.skipsStep', {
     name: formatStepName(t, { step, stepNumber: getStepNumber(items, step.id) }),
   });
+
+export const listLabelledColorTimes = (t: TFunction, sequence: TimerSequence): ColorTime[] =>
+  listColorTotals(sequence).map(({ color, durationSec, steps }) => ({
+    color,
+    durationSec,
+    label: formatStepNames(t, steps),
+  }));

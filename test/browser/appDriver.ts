@@ -6,9 +6,27 @@ const LONG_PRESS_MS = 1000;
 
 /** Drives the browser preview by role and accessible name. */
 export const createAppDriver = (page, fontScale = 1) => {
+  // Clicking a control of an opening sheet would scroll the sheet's container instead.
+  const waitForSheetToOpen = async () => {
+    const sheet = page.locator('[role=dialog][aria-label]');
+    const getSheetTop = () =>
+      sheet.evaluateAll(([element]) => element?.getBoundingClientRect().top);
+    await expect(async () => {
+      const top = await getSheetTop();
+      if (top === undefined) return;
+      await page.waitForTimeout(100);
+      expect(await getSheetTop()).toBe(top);
+      expect(top).toBeLessThan(page.viewportSize().height);
+    }).toPass({ intervals: [50] });
+  };
+
   // Sheets and dialogs come last in the document, above the screen that opened them.
   const getControl = (name, role = 'button') => page.getByRole(role, { name, exact: true }).last();
-  const tapControl = (name, role = 'button') => getControl(name, role).click();
+  const tapControl = async (name, role = 'button') => {
+    await getControl(name, role).waitFor();
+    await waitForSheetToOpen();
+    await getControl(name, role).click();
+  };
 
   return {
     getControl,
@@ -20,7 +38,8 @@ export const createAppDriver = (page, fontScale = 1) => {
 
     /** Taps a control that closes its sheet, and waits until the sheet is gone. */
     tapSheetControl: async (name) => {
-      await page.getByRole('dialog').getByRole('button', { name, exact: true }).click();
+      await page.getByRole('dialog').waitFor();
+      await tapControl(name);
       await expect(page.locator('[aria-modal]:not([role])')).toHaveCount(0);
     },
 

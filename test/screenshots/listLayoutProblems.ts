@@ -26,7 +26,7 @@ export const listLayoutProblems = () => {
 
   const findTextProblem = (element) => {
     const { textContent, scrollWidth, clientWidth, scrollHeight, clientHeight } = element;
-    const isTruncated = scrollWidth > clientWidth + 1 || scrollHeight > clientHeight * 1.2;
+    const isTruncated = scrollWidth > clientWidth || scrollHeight > clientHeight * 1.2;
     if (isTruncated && !TRUNCATABLE_PATTERN.test(textContent)) return 'clipped';
     if (element.getBoundingClientRect().right > innerWidth) return 'off screen';
     if (hasSplitWord(element)) return 'split word';

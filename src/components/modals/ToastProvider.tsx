@@ -70,5 +70,12 @@ export const ToastProvider = ({ children }: { children: ReactNode }): ReactNode 
 };
 
 const styles = StyleSheet.create({
-  banner: { position: 'absolute', left: 0, right: 0, padding: SPACING.sm, pointerEvents: 'none' },
+  banner: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.sm,
+    pointerEvents: 'none',
+  },
 });

@@ -9,14 +9,21 @@ import { formatColorName } from '@/i18n/formatTimer';
 import { ColorStrip } from './ColorStrip';
 import { layoutStyles } from '../layout/layoutStyles';
 import { Column, Row } from '../layout/Stack';
-import { useIsTextLarge } from '../layout/useScaledWidth';
+import { useIsNarrow } from '../layout/useScaledWidth';
 import { Circle } from '../ui/Circle';
 import { Typography } from '../ui/Typography';
+
+/** The number of characters that fit in half of the legend's width. */
+const MAX_HALF_WIDTH_LENGTH = 16;
 
 /** A bar of time by color, with a legend that names each color's steps. */
 export const TimeByColor = ({ colorTimes }: { colorTimes: readonly ColorTime[] }): ReactNode => {
   const { t } = useTranslation();
-  const entryStyle = useIsTextLarge() ? styles.fullWidthEntry : styles.halfWidthEntry;
+  const hasLongEntry = colorTimes.some(
+    ({ label, durationSec }) =>
+      label.length + formatDuration(durationSec).length > MAX_HALF_WIDTH_LENGTH,
+  );
+  const entryStyle = useIsNarrow() || hasLongEntry ? styles.fullWidthEntry : styles.halfWidthEntry;
   return (
     <Column gap="md">
       <ColorStrip segments={colorTimes} height={16} />

@@ -14,12 +14,13 @@ const COLOR_TOKENS = {
   secondary: { background: 'control', text: 'text' },
   danger: { background: 'danger', text: 'textOnDanger' },
   secondaryDanger: { background: 'control', text: 'errorText' },
+  disabled: { background: 'switchTrack', text: 'text' },
 } as const;
 
 interface CapsuleButtonProps extends TouchableProps {
   label: string;
   icon?: IconName;
-  variant?: keyof typeof COLOR_TOKENS;
+  variant?: Exclude<keyof typeof COLOR_TOKENS, 'disabled'>;
 }
 
 export const CapsuleButton = ({
@@ -29,7 +30,7 @@ export const CapsuleButton = ({
   ...touchableProps
 }: CapsuleButtonProps): ReactNode => {
   const { colors } = useTheme();
-  const { background, text } = COLOR_TOKENS[variant];
+  const { background, text } = COLOR_TOKENS[touchableProps.disabled ? 'disabled' : variant];
   return (
     <Touchable
       aria-label={label}

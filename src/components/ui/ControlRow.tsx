@@ -7,6 +7,7 @@ import { FieldError } from './FieldError';
 import { Typography } from './Typography';
 import { layoutStyles } from '../layout/layoutStyles';
 import { Column, Row } from '../layout/Stack';
+import { useIsNarrow } from '../layout/useScaledWidth';
 
 interface ControlRowProps {
   leading?: ReactNode;
@@ -25,7 +26,7 @@ export const ControlRow = ({
   children,
 }: ControlRowProps): ReactNode => (
   <Column gap="xs" style={styles.row}>
-    <Row gap="sm" style={layoutStyles.wrappingRow}>
+    <Row gap="sm" style={useIsNarrow() ? styles.stacked : layoutStyles.wrappingRow}>
       <Row gap="sm" style={layoutStyles.shrinkable}>
         {leading}
         <Typography style={layoutStyles.shrinkable}>{title}</Typography>
@@ -42,5 +43,6 @@ export const ControlRow = ({
 );
 
 const styles = StyleSheet.create({
+  stacked: { flexDirection: 'column', alignItems: 'stretch' },
   row: { minHeight: SIZES.control, paddingVertical: 10, justifyContent: 'center' },
 });

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { clampNumber } from '@/core/math';
 import { SIZES } from '@/theme/metrics';
@@ -11,7 +11,6 @@ import { Typography } from './Typography';
 import { Row } from '../layout/Stack';
 
 const MAX_DIGIT_COUNT = 5;
-const INPUT_WIDTH = 56;
 
 interface NumberStepperProps {
   label: string;
@@ -33,7 +32,6 @@ export const NumberStepper = ({
   onFocus,
   onChange,
 }: NumberStepperProps): ReactNode => {
-  const { fontScale } = useWindowDimensions();
   const hasUnit = unit !== undefined;
   return (
     <StepperFrame
@@ -45,17 +43,20 @@ export const NumberStepper = ({
           label={label}
           displayText={String(value)}
           maxLength={MAX_DIGIT_COUNT}
-          textStyle={TEXT_STYLES.button}
-          style={[
-            styles.input,
-            { width: INPUT_WIDTH * fontScale },
-            hasUnit && styles.inputWithUnit,
-          ]}
+          textStyle={TEXT_STYLES.time}
+          maxFontSizeMultiplier={1}
+          style={[styles.input, hasUnit && styles.inputWithUnit]}
           onFocus={onFocus}
           onChangeNumber={onChange}
         />
         {hasUnit && (
-          <Typography variant="button" style={styles.unit} aria-hidden>
+          <Typography
+            variant="time"
+            tone="mutedText"
+            maxFontSizeMultiplier={1}
+            style={styles.unit}
+            aria-hidden
+          >
             {unit}
           </Typography>
         )}
@@ -65,7 +66,7 @@ export const NumberStepper = ({
 };
 
 const styles = StyleSheet.create({
-  input: { minHeight: SIZES.touchTarget, textAlign: 'center' },
-  inputWithUnit: { textAlign: 'right' },
+  input: { width: 96, minHeight: SIZES.touchTarget, textAlign: 'center' },
+  inputWithUnit: { width: 66, textAlign: 'right' },
   unit: { minWidth: SIZES.touchTarget },
 });

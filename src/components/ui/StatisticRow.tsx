@@ -10,7 +10,7 @@ export interface Statistic {
 }
 
 export const StatisticRow = ({ statistics }: { statistics: Statistic[] }): ReactNode => (
-  <Row gap="sm" style={styles.row}>
+  <Row gap="md" style={styles.row}>
     {statistics.map(({ label, value }) => (
       <Column key={label} accessible aria-label={`${label}: ${value}`} style={styles.cell}>
         <Typography variant="caption" tone="mutedText">
@@ -24,5 +24,5 @@ export const StatisticRow = ({ statistics }: { statistics: Statistic[] }): React
 
 const styles = StyleSheet.create({
   row: { flexWrap: 'wrap' },
-  cell: { flexGrow: 1, minWidth: '28%' },
+  cell: { flexGrow: 1, minWidth: '24%' },
 });

@@ -274,6 +274,7 @@ export const en = {
     skipsFinalStep: 'Final round skips its last step',
     skipNeedsTwoSteps: 'Needs two or more steps',
     sets: 'Sets',
+    time: 'Time in this group',
     setsHint: 'Each set runs all the rounds',
     setRestHint: 'Comes between one set and the next',
   },

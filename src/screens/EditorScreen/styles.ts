@@ -9,7 +9,12 @@ export const useEditorStyles = defineStyles((colors) => ({
   groupBorder: { borderColor: colors.accent },
   dimmed: { opacity: OPACITIES.disabled },
   rowControls: { marginRight: -SPACING.md },
-  groupTab: { alignSelf: 'stretch', marginLeft: -SPACING.lg, paddingRight: SPACING.xs },
+  groupTab: {
+    maxWidth: '100%',
+    alignSelf: 'stretch',
+    marginLeft: -SPACING.lg,
+    paddingRight: SPACING.xs,
+  },
   groupControls: { marginLeft: 'auto', paddingVertical: SPACING.sm },
   groupDetails: { paddingBottom: SPACING.sm },
   addStepRow: {

@@ -5,10 +5,12 @@ import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { Column } from '@/components/layout/Stack';
 import { EditorTotalFooter } from '@/components/timers/EditorTotalFooter';
+import { TimeByColor } from '@/components/timers/TimeByColor';
 import { CapsuleInput } from '@/components/ui/CapsuleInput';
+import { Card } from '@/components/ui/Card';
 import { groupDefinitionSchema } from '@/core/timer/definitionSchema';
 import { findGroup } from '@/core/timer/timerItems';
-import { formatFieldIssue } from '@/i18n/formatTimer';
+import { formatFieldIssue, listLabelledColorTimes } from '@/i18n/formatTimer';
 import type { ScreenProps } from '@/navigation/routes';
 import { setGroupFields } from '@/state/editorActions';
 import { useEditorStore } from '@/state/editorStore';
@@ -37,6 +39,11 @@ export const GroupDetailScreen = ({ route, navigation }: ScreenProps<'GroupDetai
         />
         <RoundOptions group={group} />
         <SetOptions group={group} />
+        <Card tab={{ icon: 'timer-outline', label: t('group.time') }}>
+          <TimeByColor
+            colorTimes={listLabelledColorTimes(t, { items: [group], skipFinalStep: false })}
+          />
+        </Card>
       </Column>
     </Screen>
   );

@@ -10,7 +10,7 @@ export interface RunDisplay extends RunSample {
   foreground: ForegroundColors;
   /** The elapsed share of the current step, from 0 to 1, animated on the UI thread. */
   stepProgress: SharedValue<number>;
-  /** True if the window is short for its text size, so that type and spacing must shrink. */
+  /** True on a small phone, where type and spacing must shrink. */
   isCompact: boolean;
   isLocked: boolean;
   setIsLocked: (isLocked: boolean) => void;

@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { layoutStyles } from '@/components/layout/layoutStyles';
 import { Column, Row } from '@/components/layout/Stack';
@@ -12,6 +13,9 @@ import { MAX_DESCRIPTION_LENGTH } from '@/core/draft/draftRequest';
 import { defineStyles } from '@/theme/defineStyles';
 import { SPACING } from '@/theme/metrics';
 import { TEXT_STYLES } from '@/theme/typography';
+
+/** Five lines of text. */
+const INPUT_HEIGHT = 115;
 
 interface DescriptionFieldProps {
   description: string;
@@ -27,6 +31,7 @@ export const DescriptionField = ({
 }: DescriptionFieldProps): ReactNode => {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const [isFocused, setIsFocused] = useState(false);
   const { length } = Array.from(description);
   const isTooLong = length > MAX_DESCRIPTION_LENGTH;
@@ -53,7 +58,7 @@ export const DescriptionField = ({
           onChangeText={onChange}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
-          style={styles.input}
+          style={[styles.input, { height: INPUT_HEIGHT * Math.min(fontScale, 2) }]}
         />
         <Row gap="sm" style={layoutStyles.wrappingRow}>
           {isTooLong && <FieldError message={t('describe.overLimit')} />}
@@ -79,6 +84,6 @@ const useStyles = defineStyles((colors) => ({
   field: { ...getCardStyle(colors), padding: SPACING.lg },
   focused: { borderColor: colors.accentText },
   invalid: { borderColor: colors.errorText },
-  input: { height: 115, textAlignVertical: 'top' },
+  input: { textAlignVertical: 'top' },
   counter: { marginLeft: 'auto' },
 }));

@@ -30,15 +30,15 @@ export const CreateChoiceSheet = ({ onClose }: { onClose: () => void }): ReactNo
           detail={t('create.manualHint')}
           onPress={() => chooseAction(openBlankEditor)}
         >
-          <IconCircle icon="construct" size={48} isAccented />
+          <IconCircle icon="construct" size={44} isAccented />
         </Tile>
         <Tile
           title={t('create.describe')}
           detail={t('create.describeHint')}
           onPress={() => chooseAction(() => navigation.navigate('Describe'))}
         >
-          <Row gap="xs" style={layoutStyles.wrappingRow}>
-            <IconCircle icon="sparkles" size={48} isAccented />
+          <Row style={layoutStyles.wrappingRow}>
+            <IconCircle icon="sparkles" size={44} isAccented />
             <Badge label={t('create.preview')} />
           </Row>
         </Tile>

@@ -17,22 +17,20 @@ interface TileProps {
   children: ReactNode;
 }
 
-export const Tile = ({ title, detail, onPress, children }: TileProps): ReactNode => (
-  <Touchable
-    aria-label={title}
-    accessibilityHint={detail}
-    onPress={onPress}
-    style={useStyles().tile}
-  >
-    {children}
-    <Column>
-      <Typography variant="bodyStrong">{title}</Typography>
-      <Typography variant="caption" tone="mutedText">
-        {detail}
-      </Typography>
-    </Column>
-  </Touchable>
-);
+export const Tile = ({ title, detail, onPress, children }: TileProps): ReactNode => {
+  const styles = useStyles();
+  return (
+    <Touchable aria-label={title} accessibilityHint={detail} onPress={onPress} style={styles.tile}>
+      <Column style={styles.illustration}>{children}</Column>
+      <Column>
+        <Typography variant="bodyStrong">{title}</Typography>
+        <Typography variant="caption" tone="mutedText">
+          {detail}
+        </Typography>
+      </Column>
+    </Touchable>
+  );
+};
 
 export const TileGrid = ({ children }: { children: ReactNode }): ReactNode => (
   <Grid columnCount={useIsTextLarge() ? 1 : 2} gap="md">
@@ -41,11 +39,12 @@ export const TileGrid = ({ children }: { children: ReactNode }): ReactNode => (
 );
 
 const useStyles = defineStyles((colors) => ({
+  illustration: { paddingRight: SPACING.sm },
   tile: {
     ...getCardStyle(colors),
     flexGrow: 1,
     gap: SPACING.md,
     padding: 15,
-    paddingRight: SPACING.sm,
+    paddingRight: 2,
   },
 }));

@@ -17,11 +17,11 @@ import { RunDisplayContext } from '../RunDisplayContext';
 import { LandscapeLayout } from './LandscapeLayout';
 import { PortraitLayout } from './PortraitLayout';
 
-/** The full-size layouts need this length on the window's long side, at 100% text size. */
+/** The full-size layouts need this length on the window's long side. */
 const MIN_FULL_SIZE_LENGTH = 740;
 
 export const ActiveRun = ({ sample }: { sample: RunSample }): ReactNode => {
-  const { width, height, fontScale } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const stepProgress = useStepProgress(sample);
   const [isLocked, setIsLocked] = useState(false);
@@ -30,7 +30,7 @@ export const ActiveRun = ({ sample }: { sample: RunSample }): ReactNode => {
 
   const backgroundColor = getDisplayedColor(sample.run, sample.nowMs);
   const foreground = getForegroundColors(backgroundColor);
-  const isCompact = Math.max(width, height) / fontScale < MIN_FULL_SIZE_LENGTH;
+  const isCompact = Math.max(width, height) < MIN_FULL_SIZE_LENGTH;
 
   const isStepColor = backgroundColor === getCurrentStep(sample.run).step.color;
   const duration = isStepColor ? DURATIONS_MS.stepColor : DURATIONS_MS.colorCue;

@@ -24,7 +24,7 @@ const MAX_FONT_SIZE = 64;
 export const DurationPicker = ({ step }: { step: Step }): ReactNode => {
   const { t } = useTranslation();
   const hasAttemptedSave = useEditorStore((state) => state.hasAttemptedSave);
-  const fieldWidth = useIsNarrow() ? 68 : 82;
+  const fieldWidth = useIsNarrow() ? 64 : 82;
   const foreground = getForegroundColors(step.color);
   const label = t('step.duration');
   const { minutesField, secondsField, stepDuration } = useDurationFields({

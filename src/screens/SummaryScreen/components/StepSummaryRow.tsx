@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Column, Row } from '@/components/layout/Stack';
+import { useIsTextLarge } from '@/components/layout/useScaledWidth';
 import { Circle } from '@/components/ui/Circle';
 import { Typography } from '@/components/ui/Typography';
 import { isCueApplicable } from '@/core/run/cueTimeline';
@@ -29,6 +30,12 @@ export const StepSummaryRow = ({ row, timer }: { row: StepRowModel; timer: Timer
   const { step, group } = row;
   const isLastPassSkipped =
     step === findStepSkippedByTimer(timer) || step === (group && findStepSkippedByGroup(group));
+  const isTextLarge = useIsTextLarge();
+  const duration = (
+    <Typography variant="time" style={isLastPassSkipped && !group && styles.skippedDuration}>
+      {formatStepDuration(step)}
+    </Typography>
+  );
 
   return (
     <Row gap="md" accessible>
@@ -36,6 +43,7 @@ export const StepSummaryRow = ({ row, timer }: { row: StepRowModel; timer: Timer
       <Circle size={26} color={step.color} />
       <Column isFlexible style={styles.text}>
         <Typography variant="bodyStrong">{formatStepName(t, row)}</Typography>
+        {isTextLarge && duration}
         <Typography variant="caption" tone="mutedText">
           {formatCueList(t, step)}
         </Typography>
@@ -45,9 +53,7 @@ export const StepSummaryRow = ({ row, timer }: { row: StepRowModel; timer: Timer
           </Typography>
         )}
       </Column>
-      <Typography variant="time" style={isLastPassSkipped && !group && styles.skippedDuration}>
-        {formatStepDuration(step)}
-      </Typography>
+      {!isTextLarge && duration}
     </Row>
   );
 };
