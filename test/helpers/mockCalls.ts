@@ -1,0 +1,2 @@
+export const listFirstArguments = (mockFunction) =>
+  mockFunction.mock.calls.map(([argument]) => argument);
