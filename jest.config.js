@@ -10,6 +10,7 @@ const NODE_TEST_DIRECTORIES = ['unit/core', 'unit/storage', 'unit/scripts', 'ser
 
 const createPlatformProject = (platform) => ({
   displayName: platform,
+  clearMocks: true,
   preset: `jest-expo/${platform}`,
   resolver: 'react-native-worklets/jest/resolver',
   testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
