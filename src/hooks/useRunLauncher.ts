@@ -9,6 +9,7 @@ import type { Timer } from '@/core/timer/timerSchema';
 import { useSettings } from '@/data/settingsQueries';
 import { useUpdateTimer } from '@/data/timerQueries';
 import { useStackNavigation } from '@/navigation/routes';
+import { waitUntilActive } from '@/services/appLifecycle';
 import { getIsoDateTime } from '@/services/clock';
 import { ignoreFailure } from '@/services/ignoreFailure';
 import { useServices } from '@/services/services';
@@ -25,7 +26,7 @@ interface RunLauncher {
 export const useRunLauncher = (): RunLauncher => {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
-  const { clock, createId, notificationScheduler, soundPlayer } = useServices();
+  const { appLifecycle, clock, createId, notificationScheduler, soundPlayer } = useServices();
   const controller = useRunController();
   const settings = useSettings();
   const requestConfirmation = useConfirmation();
@@ -38,9 +39,10 @@ export const useRunLauncher = (): RunLauncher => {
       message: t('notifications.permissionMessage'),
       confirmLabel: t('common.continue'),
     });
-    if (isAcknowledged) {
-      await notificationScheduler.requestPermission(createBoundaryAlert(t, run, settings));
-    }
+    if (!isAcknowledged) return;
+    await notificationScheduler.requestPermission(createBoundaryAlert(t, run, settings));
+    // The system prompt deactivates the app, and can answer before the app is active again.
+    await waitUntilActive(appLifecycle);
   };
 
   const openRun = async (run: Run): Promise<void> => {

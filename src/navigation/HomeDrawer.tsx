@@ -1,5 +1,6 @@
 import { createDrawerNavigator } from '@react-navigation/drawer';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
 import { HistoryScreen } from '@/screens/HistoryScreen/HistoryScreen';
@@ -16,6 +17,7 @@ const MAX_DRAWER_WIDTH = 300;
 const Drawer = createDrawerNavigator<DrawerParamList>();
 
 export const HomeDrawer = (): ReactNode => {
+  const { t } = useTranslation();
   const { colors } = useTheme();
   const { width } = useWindowDimensions();
   return (
@@ -24,6 +26,7 @@ export const HomeDrawer = (): ReactNode => {
       screenOptions={{
         headerShown: false,
         drawerType: 'front',
+        overlayAccessibilityLabel: t('common.closeMenu'),
         overlayStyle: { backgroundColor: colors.backdrop },
         drawerStyle: {
           width: Math.min(MAX_DRAWER_WIDTH, width - SIZES.control),

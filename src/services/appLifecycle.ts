@@ -17,3 +17,14 @@ export const appLifecycle: AppLifecycle = {
     return () => subscription.remove();
   },
 };
+
+export const waitUntilActive = async ({ isActive, subscribe }: AppLifecycle): Promise<void> => {
+  if (isActive()) return;
+  await new Promise<void>((resolve) => {
+    const unsubscribe = subscribe((hasBecomeActive) => {
+      if (!hasBecomeActive) return;
+      unsubscribe();
+      resolve();
+    });
+  });
+};

@@ -2,7 +2,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import type { RefObject } from 'react';
-import type { View } from 'react-native';
+import { Platform, type View } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 
 import type { ImportSource } from '@/core/transfer/parseImportFile';
@@ -28,12 +28,20 @@ const writeCacheFile = (fileName: string, content: string, encoding: 'utf8' | 'b
 
 export const fileTransfer: FileTransfer = {
   pickFile: async () => {
-    // The picker filters by MIME type, which mail and chat apps often get wrong for JSON.
-    const { assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: true });
+    const { assets } = await getDocumentAsync({
+      // The picker filters by MIME type, which mail and chat apps often get wrong for JSON.
+      type: '*/*',
+      // Android reads the `content:` URI in place. Its copy would be outside Expo Go's sandbox.
+      copyToCacheDirectory: Platform.OS === 'ios',
+    });
     const asset = assets?.[0];
     if (!asset) return null;
     const file = new File(asset.uri);
-    return { fileName: asset.name, byteCount: file.size, readBytes: () => file.bytes() };
+    return {
+      fileName: asset.name,
+      byteCount: asset.size ?? file.size,
+      readBytes: () => file.bytes(),
+    };
   },
   shareJson: async (fileName, text) => {
     const uri = writeCacheFile(fileName, text, 'utf8');

@@ -1,4 +1,5 @@
 import * as Speech from 'expo-speech';
+import { Platform } from 'react-native';
 
 export interface SpeechOptions {
   languageTag: string;
@@ -25,7 +26,9 @@ export const createSpeechSynthesizer = (): SpeechSynthesizer => {
       const stopCompletion = stopSpeech();
       const requestNumber = requestCount;
       await stopCompletion;
-      if (requestNumber === requestCount) Speech.speak(text, { language: languageTag, volume });
+      // The Android module reads the whole tag as a language code, so it must have no region.
+      const language = Platform.OS === 'android' ? languageTag.split('-')[0] : languageTag;
+      if (requestNumber === requestCount) Speech.speak(text, { language, volume });
     },
   };
 };

@@ -1,8 +1,8 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import type { ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 
 import { ConfirmationProvider } from '@/components/modals/ConfirmationProvider';
+import { SheetProvider } from '@/components/modals/SheetProvider';
 import { ToastProvider } from '@/components/modals/ToastProvider';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import { CrashScreen } from '@/screens/CrashScreen/CrashScreen';
@@ -19,9 +19,9 @@ export const AppShell = (): ReactNode => (
         <RunProvider>
           <ToastProvider>
             <ConfirmationProvider>
-              <BottomSheetModalProvider>
+              <SheetProvider>
                 <RootNavigator />
-              </BottomSheetModalProvider>
+              </SheetProvider>
             </ConfirmationProvider>
           </ToastProvider>
         </RunProvider>

@@ -4,13 +4,20 @@ import { NEAR_BLACK, WHITE } from './colors';
 export interface ForegroundColors {
   isLight: boolean;
   text: string;
+  placeholder: string;
   control: string;
 }
 
-const LIGHT_FOREGROUND: ForegroundColors = { isLight: true, text: WHITE, control: '#00000033' };
+const LIGHT_FOREGROUND: ForegroundColors = {
+  isLight: true,
+  text: WHITE,
+  placeholder: `${WHITE}99`,
+  control: '#00000033',
+};
 const DARK_FOREGROUND: ForegroundColors = {
   isLight: false,
   text: NEAR_BLACK,
+  placeholder: `${NEAR_BLACK}99`,
   control: '#FFFFFF66',
 };
 

@@ -110,3 +110,12 @@ test('Save scrolls to the first error, far outside the rendered rows', async ({ 
 
   await expect(app.getText('Set at least 1 second')).toBeInViewport();
 });
+
+test('a group that is dropped on its own step returns to its position', async ({ app, page }) => {
+  await openEditor(app, buildIntervalTimer());
+  const positionBeforeDrag = await app.getControl('Reorder Rounds').boundingBox();
+
+  await dragOnto(app, page, 'Rounds', 'Work');
+
+  expect(await app.getControl('Reorder Rounds').boundingBox()).toEqual(positionBeforeDrag);
+});

@@ -63,7 +63,7 @@ it('offers no cue past the tenth and names the limit', async () => {
   const cues = Array.from({ length: 9 }, () => buildCue());
   await launchIntoEditor(buildTimer({ items: [buildStep({ cues })] }));
 
-  await tapControls('Work', 'Add cue');
+  await tapControls('Work', 'Add cue', 'Done');
 
   expect(getControl('Add cue')).toBeDisabled();
   expect(screen.getByText('A step can have up to 10 cues')).toBeOnTheScreen();

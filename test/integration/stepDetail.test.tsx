@@ -93,6 +93,7 @@ it('saves a color transition with its anchor and offset', async () => {
   await tapControl('Green', 'radio');
   await tapControl('Before the end', 'radio');
   await fillField('Cue time in seconds', '5');
+  await tapControl('Done');
 
   expect((await saveAndReadStep(services)).cues).toMatchObject([
     {

@@ -26,6 +26,7 @@ test('long-press menu and deletion', async ({ app, t, captureScreen }) => {
   await app.holdControl('Heavy bag');
   await captureScreen('library-menu');
   await app.tapSheetControl(t('common.delete'));
+  await app.getControl(t('common.keep')).waitFor();
   await captureScreen('library-delete');
 });
 

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Modal, ScrollView } from 'react-native';
+import { Modal, ScrollView, useWindowDimensions } from 'react-native';
 import Animated from 'react-native-reanimated';
 
 import { defineStyles } from '@/theme/defineStyles';
@@ -22,12 +22,13 @@ interface DialogProps {
 export const Dialog = ({ title, message, onDismiss, children }: DialogProps): ReactNode => {
   const styles = useStyles();
   const fadeInStyle = useFadeInStyle();
+  const { width, height } = useWindowDimensions();
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
+      supportedOrientations={[width > height ? 'landscape' : 'portrait']}
       onRequestClose={onDismiss}
     >
       <Animated.View style={[styles.backdrop, fadeInStyle]}>

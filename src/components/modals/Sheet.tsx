@@ -17,12 +17,13 @@ import { RADII, SPACING } from '@/theme/metrics';
 import { Column } from '../layout/Stack';
 import { useAndroidBackButton } from '../layout/useAndroidBackButton';
 import { Typography } from '../ui/Typography';
+import { useSheetRegistration } from './SheetProvider';
 
 /** The vertical movement that starts a drag, so that horizontal movement reaches sliders. */
 const DRAG_ACTIVATION_OFFSET: [number, number] = [-12, 12];
 
 const SheetContainer = ({ children }: PropsWithChildren): ReactNode => (
-  <View aria-modal style={containerStyles.container}>
+  <View aria-modal accessibilityViewIsModal style={containerStyles.container}>
     {children}
   </View>
 );
@@ -68,6 +69,7 @@ export const Sheet = ({ title, onClose, children }: SheetProps): ReactNode => {
     modalRef.current?.present();
   }, []);
   useAndroidBackButton(onClose);
+  useSheetRegistration();
 
   const handleDismiss = (): void => {
     // The closing animation of an unmounted sheet also ends in this callback.

@@ -8,10 +8,14 @@ interface NumberInputProps extends Omit<ThemedInputProps, 'value' | 'onChange' |
   onChangeNumber: (value: number) => void;
 }
 
-/** Reports each keystroke, so that nothing typed is lost, but keeps the typed text until blur. */
+/**
+ * Reports each keystroke, so that nothing typed is lost, but keeps the typed text until blur.
+ * On focus the value becomes the placeholder: `selectTextOnFocus` is unreliable on both platforms.
+ */
 export const NumberInput = ({
   displayText,
   onChangeNumber,
+  onFocus,
   onBlur,
   ...inputProps
 }: NumberInputProps): ReactNode => {
@@ -20,12 +24,16 @@ export const NumberInput = ({
     <ThemedInput
       inputMode="numeric"
       enterKeyHint="done"
-      selectTextOnFocus
+      placeholder={displayText}
       value={typedText ?? displayText}
       onChangeText={(text) => {
         const digits = text.replace(/\D/g, '');
         setTypedText(digits);
         onChangeNumber(Number(digits));
+      }}
+      onFocus={(event) => {
+        setTypedText('');
+        onFocus?.(event);
       }}
       onBlur={(event) => {
         setTypedText(null);

@@ -7,7 +7,7 @@ import { useTheme } from '@/theme/theme';
 
 interface ValueSliderProps extends Pick<
   SliderProps,
-  'value' | 'maximumValue' | 'step' | 'onValueChange' | 'onSlidingComplete'
+  'value' | 'maximumValue' | 'step' | 'onValueChange' | 'onSlidingStart' | 'onSlidingComplete'
 > {
   label: string;
   /** Colors the whole track, for a slider that selects a position rather than an amount. */

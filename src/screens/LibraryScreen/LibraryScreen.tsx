@@ -85,13 +85,11 @@ export const LibraryScreen = (): ReactNode => {
         initialNumToRender={INITIAL_CARD_COUNT}
         {...pageListProps}
       />
-      {menuTimer && (
-        <TimerMenu
-          timer={menuTimer}
-          onSelect={selection.toggleTimer}
-          onClose={() => setMenuTimer(null)}
-        />
-      )}
+      <TimerMenu
+        timer={menuTimer}
+        onSelect={selection.toggleTimer}
+        onClose={() => setMenuTimer(null)}
+      />
       <InterruptedRunDialog />
     </Screen>
   );

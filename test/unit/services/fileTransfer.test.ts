@@ -1,6 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 
 import { fileTransfer } from '@/services/fileTransfer';
 
@@ -43,7 +44,10 @@ it('picks a file of any type and reports its size', async () => {
   getDocumentAsync.mockResolvedValue({ assets: [{ name: 'backup', uri: 'file:///cache/1' }] });
 
   expect(await fileTransfer.pickFile()).toMatchObject({ fileName: 'backup', byteCount: 42 });
-  expect(getDocumentAsync).toHaveBeenCalledWith({ type: '*/*', copyToCacheDirectory: true });
+  expect(getDocumentAsync).toHaveBeenCalledWith({
+    type: '*/*',
+    copyToCacheDirectory: Platform.select({ ios: true, android: false }),
+  });
 });
 
 it('resolves to null when the user cancels the picker', async () => {

@@ -1,4 +1,5 @@
 import * as Speech from 'expo-speech';
+import { Platform } from 'react-native';
 
 import { createSpeechSynthesizer } from '@/services/speechSynthesizer';
 
@@ -11,7 +12,10 @@ const OPTIONS = { languageTag: 'pt-BR', volume: 0.5 };
 it('passes the language and volume', async () => {
   await createSpeechSynthesizer().speakText('Descanso', OPTIONS);
 
-  expect(Speech.speak).toHaveBeenCalledWith('Descanso', { language: 'pt-BR', volume: 0.5 });
+  expect(Speech.speak).toHaveBeenCalledWith('Descanso', {
+    language: Platform.select({ ios: 'pt-BR', android: 'pt' }),
+    volume: 0.5,
+  });
 });
 
 it('stops earlier speech first', async () => {

@@ -47,6 +47,8 @@ export const ItemList = memo(function ItemList({ ref }: { ref: Ref<ItemListHandl
 
   const [panGesture] = useState(() => Gesture.Pan().hitSlop(HANDLE_COLUMN));
   const [draggedItemId, setDraggedItemId] = useState<string | null>(null);
+  // The list resets its dragged cells on its next render, so even a drop that moves nothing needs one.
+  const [dropCount, setDropCount] = useState(0);
   const [menuTarget, setMenuTarget] = useState<MenuTarget | null>(null);
 
   const renderRow = ({ item: row }: { item: ItemRow }): ReactElement => {
@@ -82,7 +84,11 @@ export const ItemList = memo(function ItemList({ ref }: { ref: Ref<ItemListHandl
         keyExtractor={({ key }) => key}
         renderItem={renderRow}
         panGesture={panGesture}
-        onReorder={({ from, to }) => moveEditorRow(from, to)}
+        extraData={dropCount}
+        onReorder={({ from, to }) => {
+          moveEditorRow(from, to);
+          setDropCount((count) => count + 1);
+        }}
         onScrollToIndexFailed={handleUnmeasuredRow}
         ListHeaderComponent={NameSection}
         ListEmptyComponent={EmptyItemList}

@@ -1,7 +1,11 @@
 import { type ReactNode, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { AccessibilityActionEvent } from 'react-native';
-import { useReorderableDrag, useReorderableDragEnd } from 'react-native-reorderable-list';
+import {
+  useReorderableDrag,
+  useReorderableDragEnd,
+  useReorderableDragStart,
+} from 'react-native-reorderable-list';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { Row } from '@/components/layout/Stack';
@@ -14,6 +18,9 @@ import { getEditorState } from '@/state/editorStore';
 
 import { useEditorStyles } from '../styles';
 import type { MenuTarget } from './ItemMenu';
+
+/** Imperceptible, but keeps a drag from starting after a tap has ended, which would lock the list. */
+const DRAG_START_DELAY_MS = 50;
 
 interface RowCallbacks {
   onOpenMenu: (target: MenuTarget) => void;
@@ -37,20 +44,21 @@ export const RowControls = ({
   const { t } = useTranslation();
   const styles = useEditorStyles();
   const playTouchFeedback = useTouchFeedback();
-  const startListDrag = useReorderableDrag();
+  const startDrag = useReorderableDrag();
 
+  useReorderableDragStart(
+    useCallback(() => {
+      'worklet';
+      scheduleOnRN(playTouchFeedback);
+      scheduleOnRN(onDragChange, itemId);
+    }, [itemId, onDragChange, playTouchFeedback]),
+  );
   useReorderableDragEnd(
     useCallback(() => {
       'worklet';
       scheduleOnRN(onDragChange, null);
     }, [onDragChange]),
   );
-
-  const startDrag = (): void => {
-    playTouchFeedback();
-    onDragChange(itemId);
-    startListDrag();
-  };
 
   const moveByAction = ({ nativeEvent }: AccessibilityActionEvent): void => {
     const direction = MOVE_DIRECTIONS.find((candidate) => candidate === nativeEvent.actionName);
@@ -77,7 +85,8 @@ export const RowControls = ({
           label: t(`editor.moves.${direction}.reorder`),
         }))}
         onAccessibilityAction={moveByAction}
-        onPressIn={startDrag}
+        delayLongPress={DRAG_START_DELAY_MS}
+        onLongPress={startDrag}
       />
     </Row>
   );

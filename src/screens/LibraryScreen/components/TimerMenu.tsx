@@ -7,7 +7,8 @@ import { useOpenEditor } from '@/hooks/useOpenEditor';
 import { useTimerActions } from '@/hooks/useTimerActions';
 
 interface TimerMenuProps {
-  timer: Timer;
+  /** `null` while the menu is closed. The component stays mounted for a confirmation that follows. */
+  timer: Timer | null;
   onSelect: (timer: Timer) => void;
   onClose: () => void;
 }
@@ -16,6 +17,7 @@ export const TimerMenu = ({ timer, onSelect, onClose }: TimerMenuProps): ReactNo
   const { t } = useTranslation();
   const { openEditor } = useOpenEditor();
   const { listMenuActions } = useTimerActions();
+  if (!timer) return null;
   return (
     <ActionSheet
       title={timer.name}

@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
+import { MS_PER_SECOND } from '@/core/duration';
 import { getMonthId } from '@/core/history/sessionCalendar';
 import { markSignalHandled } from '@/core/run/runSignals';
 import { restoreRun, runSnapshotSchema } from '@/core/run/runSnapshot';
@@ -30,8 +31,10 @@ export const useInterruptedRun = (): InterruptedRunOffer | null => {
   const [sample, setSample] = useState<RunSample | null>(null);
 
   const findRun = async (): Promise<Run | undefined> => {
-    const [data] = await notificationScheduler.listNotificationData();
-    const snapshot = runSnapshotSchema.safeParse(data).data;
+    // Android also lists notifications that have no snapshot, such as its own group summary.
+    const snapshot = (await notificationScheduler.listNotificationData())
+      .map((data) => runSnapshotSchema.safeParse(data).data)
+      .find(Boolean);
     const timer = snapshot && findTimer(snapshot.state.timerId);
     if (!timer) return undefined;
 
@@ -51,18 +54,31 @@ export const useInterruptedRun = (): InterruptedRunOffer | null => {
     await openRun(shouldStop && run.state.status === 'running' ? stopRun(run, nowMs) : run);
   };
 
-  const checkForRun = useEffectEvent(async () => {
-    const restoredRun = await findRun();
+  /** Offers `interruptedRun` at its true position, or opens Done if it has finished. */
+  const presentRun = useEffectEvent((interruptedRun: Run) => {
     const nowMs = clock.getNowMs();
-    const run = restoredRun && advanceRun(restoredRun, nowMs);
-    if (!run) await notificationScheduler.clearNotifications();
-    else if (run.state.status === 'finished') await reopenRun(run, false);
-    else setSample({ run, nowMs });
+    const run = advanceRun(interruptedRun, nowMs);
+    const isFinished = run.state.status === 'finished';
+    setSample(isFinished ? null : { run, nowMs });
+    if (isFinished) void reopenRun(run, false);
+  });
+
+  const checkForRun = useEffectEvent(async () => {
+    const run = await findRun();
+    if (run) presentRun(run);
+    else await notificationScheduler.clearNotifications();
   });
 
   useEffect(() => {
     if (areTimersLoaded) void ignoreFailure(() => checkForRun());
   }, [areTimersLoaded]);
+
+  // The run's clock does not wait for the answer.
+  useEffect(() => {
+    if (!sample) return undefined;
+    const timeoutId = setTimeout(() => presentRun(sample.run), MS_PER_SECOND);
+    return () => clearTimeout(timeoutId);
+  }, [sample]);
 
   if (!sample) return null;
 

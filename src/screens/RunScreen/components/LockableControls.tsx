@@ -31,7 +31,8 @@ const UnlockButton = (): ReactNode => {
   return (
     <Touchable
       aria-label={t('run.unlock')}
-      accessibilityActions={[{ name: 'activate' }]}
+      accessibilityActions={[{ name: 'activate', label: t('run.unlock') }]}
+      onAccessibilityTap={unlockScreen}
       onAccessibilityAction={unlockScreen}
       delayLongPress={UNLOCK_HOLD_MS}
       onLongPress={unlockScreen}

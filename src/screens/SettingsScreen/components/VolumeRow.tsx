@@ -33,7 +33,9 @@ export const VolumeRow = (): ReactNode => {
             value={percent}
             maximumValue={100}
             step={5}
-            onValueChange={setDraggedPercent}
+            onSlidingStart={setDraggedPercent}
+            // A screen reader changes the value without starting or completing a slide.
+            onValueChange={draggedPercent === null ? storeVolume : setDraggedPercent}
             onSlidingComplete={storeVolume}
           />
         </Column>

@@ -16,6 +16,9 @@ import type { Step } from '@/core/timer/timerSchema';
 import { styles } from '../styles';
 import type { CueSectionProps } from './CueSetting';
 
+/** A finger cannot select more positions, and the slider allocates an array entry for each. */
+const MAX_SLIDER_STEP_COUNT = 300;
+
 export const CueTiming = ({
   cue,
   step,
@@ -53,7 +56,7 @@ export const CueTiming = ({
           label={t('cue.when')}
           value={mirrorForAnchor(cue.offsetSec)}
           maximumValue={Math.max(durationSec, 1)}
-          step={1}
+          step={Math.ceil(Math.max(durationSec, 1) / MAX_SLIDER_STEP_COUNT)}
           trackColor={step.color}
           onValueChange={(timeSec) => {
             Keyboard.dismiss();

@@ -44,6 +44,7 @@ export const DurationPicker = ({ step }: { step: Step }): ReactNode => {
         )}
         maxFontSizeMultiplier={1}
         cursorColor={foreground.text}
+        placeholderTextColor={foreground.placeholder}
         style={[
           styles.field,
           { width: fieldWidth, color: foreground.text, backgroundColor: foreground.control },
