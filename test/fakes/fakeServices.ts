@@ -1,8 +1,8 @@
 import { createSleepAwareClock } from '@/services/clock';
 
-import { createTestId } from '../helpers/builders';
 import { createFakeNotificationScheduler } from './fakeNotificationScheduler';
 import { createMemoryKeyValueStore } from './memoryKeyValueStore';
+import { createTestId } from '../helpers/builders';
 
 const createObservableFlag = () => {
   const listeners = new Set();

@@ -1,5 +1,5 @@
-import { INTERVAL_DESCRIPTION } from '../../dev/drafts/fixedDrafts';
 import { test } from './screenshotTest';
+import { INTERVAL_DESCRIPTION } from '../../dev/drafts/fixedDrafts';
 
 test.describe('with a draft client', () => {
   test.beforeEach(async ({ app, t }) => {

@@ -1,6 +1,6 @@
-import { buildCue, buildGroup, buildStep, buildSteps, buildTimer } from '../helpers/builders';
 import { CIRCUIT, HANGBOARD, LARGEST, LONG_NAMES, STRENGTH } from './sampleData';
 import { test } from './screenshotTest';
+import { buildCue, buildGroup, buildStep, buildSteps, buildTimer } from '../helpers/builders';
 
 const openEditor = async (app, t, timer) => {
   await app.openApp({ timers: [timer] });

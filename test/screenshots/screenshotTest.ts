@@ -2,9 +2,9 @@ import { expect } from '@playwright/test';
 
 import { createI18n } from '@/i18n/createI18n';
 
-import { test as browserTest } from '../browser/browserTest';
 import { listLayoutProblems } from './listLayoutProblems';
 import { scaleText } from './scaleText';
+import { test as browserTest } from '../browser/browserTest';
 
 const SCREENSHOT_TIME = new Date('2027-01-09T07:42:00Z');
 const ANIMATION_TIMEOUT_MS = 900;

@@ -14,10 +14,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { defineStyles } from '@/theme/defineStyles';
 import { RADII, SPACING } from '@/theme/metrics';
 
+import { useSheetRegistration } from './SheetProvider';
 import { Column } from '../layout/Stack';
 import { useAndroidBackButton } from '../layout/useAndroidBackButton';
 import { Typography } from '../ui/Typography';
-import { useSheetRegistration } from './SheetProvider';
 
 /** The vertical movement that starts a drag, so that horizontal movement reaches sliders. */
 const DRAG_ACTIVATION_OFFSET: [number, number] = [-12, 12];

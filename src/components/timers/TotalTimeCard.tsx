@@ -9,10 +9,10 @@ import { joinDetails, listLabelledColorTimes } from '@/i18n/formatTimer';
 import { SPACING } from '@/theme/metrics';
 import { fitTimeFontSize } from '@/theme/typography';
 
+import { TimeByColor } from './TimeByColor';
 import { useIsNarrow } from '../layout/useScaledWidth';
 import { Card } from '../ui/Card';
 import { Typography } from '../ui/Typography';
-import { TimeByColor } from './TimeByColor';
 
 const MAX_TOTAL_FONT_SIZE = 72;
 

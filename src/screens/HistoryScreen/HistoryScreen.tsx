@@ -2,10 +2,10 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList } from 'react-native';
 
-import { usePageListProps } from '@/components/layout/usePageScrollProps';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { SearchHeader } from '@/components/layout/SearchHeader';
+import { usePageListProps } from '@/components/layout/usePageScrollProps';
 import { CardSegment } from '@/components/ui/CardSegment';
 import { IconButton } from '@/components/ui/IconButton';
 import { Typography } from '@/components/ui/Typography';

@@ -2,9 +2,9 @@ import { type ReactNode, useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 
-import { usePageListProps } from '@/components/layout/usePageScrollProps';
 import { Screen } from '@/components/layout/Screen';
 import { SearchHeader } from '@/components/layout/SearchHeader';
+import { usePageListProps } from '@/components/layout/usePageScrollProps';
 import { useExclusiveAction } from '@/components/ui/useExclusiveAction';
 import { searchTimers, sortTimers } from '@/core/timer/timerList';
 import type { Timer } from '@/core/timer/timerSchema';
@@ -42,6 +42,9 @@ export const LibraryScreen = (): ReactNode => {
   );
   const selection = useTimerSelection(visibleTimers);
   const isBrowsing = query === null && !selection.isActive;
+  // Below a long list, the templates render only once the user scrolls near them.
+  const [hasReachedEnd, setHasReachedEnd] = useState(false);
+  const isEndNear = hasReachedEnd || timers.length <= INITIAL_CARD_COUNT;
 
   const openSummary = useCallback(
     (timer: Timer) => navigation.navigate('Summary', { timerId: timer.id }),
@@ -80,7 +83,9 @@ export const LibraryScreen = (): ReactNode => {
         )}
         ListHeaderComponent={isBrowsing ? <TimerListHeader onSearch={() => setQuery('')} /> : null}
         ListEmptyComponent={<EmptyLibrary isSearching={query !== null} />}
-        ListFooterComponent={isBrowsing ? TemplateGrid : null}
+        onEndReached={() => setHasReachedEnd(true)}
+        onEndReachedThreshold={1}
+        ListFooterComponent={isBrowsing && isEndNear ? TemplateGrid : null}
         ListFooterComponentStyle={styles.templates}
         initialNumToRender={INITIAL_CARD_COUNT}
         {...pageListProps}

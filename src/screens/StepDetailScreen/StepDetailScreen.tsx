@@ -3,11 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
-import { Section } from '@/components/layout/Section';
 import { Column } from '@/components/layout/Stack';
 import { CapsuleButton } from '@/components/ui/CapsuleButton';
 import { CapsuleInput } from '@/components/ui/CapsuleInput';
-import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListCard } from '@/components/ui/ListCard';
 import { SwitchRow } from '@/components/ui/SwitchRow';
@@ -19,11 +17,10 @@ import type { ScreenProps } from '@/navigation/routes';
 import { editStep, setStepFields } from '@/state/editorActions';
 import { editTimer, useEditorStore } from '@/state/editorStore';
 
+import { ColorSection } from './components/ColorSection';
 import { CueList } from './components/CueList';
 import { DurationPicker } from './components/DurationPicker';
 import { PresetChips } from './components/PresetChips';
-import { StepPalette } from './components/StepPalette';
-import { styles } from './styles';
 
 /** Each change goes straight to the Editor's unsaved timer, so Done and Back both keep it. */
 export const StepDetailScreen = ({ route, navigation }: ScreenProps<'StepDetail'>): ReactNode => {
@@ -72,14 +69,7 @@ export const StepDetailScreen = ({ route, navigation }: ScreenProps<'StepDetail'
           />
         </ListCard>
       </Column>
-      <Section title={t('step.color')}>
-        <Card style={styles.paletteCard}>
-          <StepPalette
-            selectedColor={step.color}
-            onChange={(color) => setStepFields(stepId, { color })}
-          />
-        </Card>
-      </Section>
+      <ColorSection stepId={stepId} stepColor={step.color} />
       <CueList step={step} />
     </Screen>
   );

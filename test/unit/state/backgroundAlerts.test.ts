@@ -1,5 +1,6 @@
 import { pauseRun, toggleMute } from '@/core/run/runTransitions';
 
+import { shiftWallClock, startRuntime } from './runtimeHarness';
 import { createFakeNotificationScheduler } from '../../fakes/fakeNotificationScheduler';
 import {
   buildCountdownCue,
@@ -8,7 +9,6 @@ import {
   buildSteps,
   buildTimer,
 } from '../../helpers/builders';
-import { shiftWallClock, startRuntime } from './runtimeHarness';
 
 const TIMER = buildIntervalTimer({ name: 'Tabata', progressMode: 'rounds' });
 

@@ -12,9 +12,9 @@ import {
 } from '@/core/run/runTransitions';
 import { flattenTimer } from '@/core/timer/flattenTimer';
 
-import { PROPERTY_OPTIONS, timerArbitrary } from '../../helpers/arbitraries';
 import { createReferenceRun } from './referenceRun';
 import { shiftWallClock, stallThread, startRuntime } from './runtimeHarness';
+import { PROPERTY_OPTIONS, timerArbitrary } from '../../helpers/arbitraries';
 
 const TRANSITIONS = {
   pause: pauseRun,

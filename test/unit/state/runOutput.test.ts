@@ -2,6 +2,7 @@ import { AccessibilityInfo } from 'react-native';
 
 import { toggleMute } from '@/core/run/runTransitions';
 
+import { startRuntime } from './runtimeHarness';
 import {
   buildCountdownCue,
   buildCue,
@@ -10,7 +11,6 @@ import {
   buildTimer,
 } from '../../helpers/builders';
 import { listFirstArguments } from '../../helpers/mockCalls';
-import { startRuntime } from './runtimeHarness';
 
 const CUED_TIMER = buildTimer({
   items: [

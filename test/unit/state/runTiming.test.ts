@@ -1,5 +1,6 @@
 import { pauseRun } from '@/core/run/runTransitions';
 
+import { shiftWallClock, stallThread, startRuntime } from './runtimeHarness';
 import {
   buildCountdownCue,
   buildGroup,
@@ -8,7 +9,6 @@ import {
   buildStep,
   buildTimer,
 } from '../../helpers/builders';
-import { shiftWallClock, stallThread, startRuntime } from './runtimeHarness';
 
 const buildCountedStep = (durationSec) => buildStep({ durationSec, cues: [buildCountdownCue()] });
 

@@ -1,5 +1,5 @@
-import { buildSession, buildSteps, buildTimer } from '../../helpers/builders';
 import { createStorage } from './storageHarness';
+import { buildSession, buildSteps, buildTimer } from '../../helpers/builders';
 
 const STORED_TIMER = buildTimer({ name: 'Stored' });
 const NEW_TIMER = buildTimer({ name: 'New' });

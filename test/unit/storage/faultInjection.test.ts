@@ -1,7 +1,7 @@
 import { DEFAULT_SETTINGS } from '@/core/settings/settingsSchema';
 
-import { buildSession, buildTimer } from '../../helpers/builders';
 import { createStorage, openStorage } from './storageHarness';
+import { buildSession, buildTimer } from '../../helpers/builders';
 
 const KEPT_TIMER = buildTimer({ name: 'Kept' });
 const TARGET_TIMER = buildTimer({ name: 'Target' });

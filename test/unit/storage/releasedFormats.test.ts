@@ -1,9 +1,9 @@
 import { parseImportFile } from '@/core/transfer/parseImportFile';
 
+import { createStorage } from './storageHarness';
 import backupVersion1 from '../../fixtures/backupVersion1.json';
 import storageVersion1 from '../../fixtures/storageVersion1.json';
 import { buildPickedFile } from '../../helpers/files';
-import { createStorage } from './storageHarness';
 
 // Users have data in these formats. Never edit the fixtures: migrate, and add a fixture.
 

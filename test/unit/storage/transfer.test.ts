@@ -4,10 +4,10 @@ import { ACCENT_IDS } from '@/core/settings/settingsSchema';
 import { serializeBackup } from '@/core/transfer/exportFile';
 import { parseImportFile } from '@/core/transfer/parseImportFile';
 
+import { createStorage } from './storageHarness';
 import { PROPERTY_OPTIONS, timerArbitrary } from '../../helpers/arbitraries';
 import { buildSession, buildTimer } from '../../helpers/builders';
 import { buildFileText, buildPickedFile } from '../../helpers/files';
-import { createStorage } from './storageHarness';
 
 const dataArbitrary = fc.record({
   timers: fc.array(timerArbitrary, { maxLength: 4 }),

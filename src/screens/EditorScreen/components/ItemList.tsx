@@ -4,17 +4,14 @@ import {
   type ReactNode,
   type Ref,
   useImperativeHandle,
-  useMemo,
   useState,
 } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import ReorderableList from 'react-native-reorderable-list';
 
 import { usePageListProps } from '@/components/layout/usePageScrollProps';
-import { locateIssues } from '@/core/editor/locateIssues';
-import { type ItemRow, listItemRows } from '@/core/timer/itemRows';
+import type { ItemRow } from '@/core/timer/itemRows';
 import { moveEditorRow } from '@/state/editorActions';
-import { useEditorStore } from '@/state/editorStore';
 import { SIZES, SPACING } from '@/theme/metrics';
 
 import { EmptyItemList } from './EmptyItemList';
@@ -25,6 +22,7 @@ import { NameSection } from './NameSection';
 import { OptionsSection } from './OptionsSection';
 import { StepRow } from './StepRow';
 import { useIssueScroll } from '../hooks/useIssueScroll';
+import { useItemRows } from '../hooks/useItemRows';
 
 /** Drags start only in the column of handles, which leaves the rest to scrolling and going back. */
 const HANDLE_COLUMN = { right: 0, width: SIZES.touchTarget + 2 * SPACING.lg };
@@ -35,12 +33,7 @@ export interface ItemListHandle {
 
 export const ItemList = memo(function ItemList({ ref }: { ref: Ref<ItemListHandle> }): ReactNode {
   const pageListProps = usePageListProps();
-  const items = useEditorStore(({ timer }) => timer.items);
-  const rows = useMemo(() => listItemRows(items), [items]);
-
-  // Rows show no issues until the first Save. From then on, issues follow each edit.
-  const checkedTimer = useEditorStore((state) => (state.hasAttemptedSave ? state.timer : null));
-  const issuesByItemId = useMemo(() => checkedTimer && locateIssues(checkedTimer), [checkedTimer]);
+  const { rows, issuesByItemId } = useItemRows();
 
   const { listRef, scrollToFirstIssue, handleUnmeasuredRow } = useIssueScroll();
   useImperativeHandle(ref, () => ({ scrollToFirstIssue }));

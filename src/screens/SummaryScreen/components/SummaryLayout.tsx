@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 
-import { usePageListProps } from '@/components/layout/usePageScrollProps';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { Section } from '@/components/layout/Section';
 import { Column } from '@/components/layout/Stack';
+import { usePageListProps } from '@/components/layout/usePageScrollProps';
 import { RunControlSwitches } from '@/components/timers/RunControlSwitches';
 import { TotalTimeCard } from '@/components/timers/TotalTimeCard';
 import { ButtonRow } from '@/components/ui/ButtonRow';
