@@ -1,4 +1,4 @@
-import { defineConfig, type Project } from '@playwright/test';
+import { defineConfig, type PlaywrightTestOptions, type Project } from '@playwright/test';
 
 import { getLaunchOptions } from './scripts/chromium';
 
@@ -8,7 +8,7 @@ const SMALL_PHONE = { width: 320, height: 568 };
 
 const createScreenshotProject = (
   name: string,
-  use: Project['use'] & { fontScale?: number },
+  use: Partial<PlaywrightTestOptions> & { fontScale?: number },
 ): Project => ({
   name,
   testDir: 'test/screenshots',

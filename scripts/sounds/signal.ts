@@ -13,7 +13,7 @@ export const scaleSignal =
   (timeSec) =>
     gain * signal(timeSec);
 
-export const delaySignal =
+const delaySignal =
   (signal: Signal, delaySec: number): Signal =>
   (timeSec) =>
     timeSec < delaySec ? 0 : signal(timeSec - delaySec);

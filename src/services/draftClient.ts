@@ -1,7 +1,7 @@
 import { AxiosError, create as createAxios, isAxiosError, isCancel } from 'axios';
 
 import type { DraftRequest } from '@/core/draft/draftRequest';
-import { isRecord } from '@/core/draft/repairValues';
+import { isRecord } from '@/core/json';
 import { createFailure, createSuccess, type Result } from '@/core/result';
 
 export type DraftFailure =

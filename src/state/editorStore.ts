@@ -1,8 +1,7 @@
 import { produce } from 'immer';
 import { create } from 'zustand';
 
-import { TIMER_LIMITS } from '@/core/timer/limits';
-import { countItems, hasGroup } from '@/core/timer/timerItems';
+import { hasGroup, isWithinItemLimit } from '@/core/timer/timerItems';
 import type { Timer } from '@/core/timer/timerSchema';
 
 const MAX_UNDO_COUNT = 100;
@@ -62,7 +61,7 @@ const normalizeProgressMode = (timer: Timer): Timer =>
 export const editTimer = (mutateTimer: (timer: Timer) => void, mergeKey?: string): boolean => {
   const { timer, undoStack, lastMergeKey } = getEditorState();
   const editedTimer = normalizeProgressMode(produce(timer, mutateTimer));
-  if (countItems(editedTimer.items) > TIMER_LIMITS.maxItemCount) return false;
+  if (!isWithinItemLimit(editedTimer.items)) return false;
   if (editedTimer === timer) return true;
 
   const isMerged = mergeKey !== undefined && mergeKey === lastMergeKey;

@@ -45,7 +45,9 @@ export const createJsonStore = (keyValueStore: KeyValueStore, clock: Clock): Jso
   };
 
   const writeValue = async (key: string, value: unknown, text: string): Promise<void> => {
-    await keyValueStore.setItem(key, text);
+    // A missing key reads as an empty list, and History does not have to page through it.
+    if (text === '[]') await keyValueStore.removeItem(key);
+    else await keyValueStore.setItem(key, text);
     decodedTextsByKey.set(key, { text, value, invalidText: null });
   };
 

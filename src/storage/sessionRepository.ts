@@ -8,7 +8,7 @@ import { defineStoredList, type StoredValue } from './storedValue';
 const KEY_PREFIX = 'sessions:';
 
 export interface SessionRepository {
-  /** Lists the stored months as `YYYY-MM`, newest first. A month can be empty. */
+  /** Lists the stored months as `YYYY-MM`, newest first. */
   listMonthIds: () => Promise<string[]>;
   listSessions: (monthIds: readonly string[]) => Promise<Session[]>;
   /** Does nothing if a session with this id is already stored. */

@@ -1,5 +1,4 @@
-import { z } from 'zod';
-
+import { isRecord } from '@/core/json';
 import { DEFAULT_SETTINGS, type Settings, settingsSchema } from '@/core/settings/settingsSchema';
 
 import type { JsonStore } from './jsonStore';
@@ -10,8 +9,6 @@ export interface SettingsRepository {
   updateSettings: (changes: Partial<Settings>) => Promise<void>;
 }
 
-const objectSchema = z.record(z.string(), z.unknown());
-
 const isFieldValid = ([name, value]: [string, unknown]): boolean =>
   settingsSchema.safeParse({ [name]: value }).success;
 
@@ -20,9 +17,8 @@ export const STORED_SETTINGS: StoredValue<Settings> = {
   key: 'settings',
   defaultValue: DEFAULT_SETTINGS,
   decodeJson: (json) => {
-    const object = objectSchema.safeParse(json).data;
-    if (!object) return undefined;
-    const fields = Object.entries(object);
+    if (!isRecord(json)) return undefined;
+    const fields = Object.entries(json);
     const invalidFields = fields.filter((field) => !isFieldValid(field));
     return {
       value: settingsSchema.parse(Object.fromEntries(fields.filter(isFieldValid))),

@@ -7,7 +7,7 @@ const SCHEMA_VERSION_KEY = 'schemaVersion';
 const SCHEMA_VERSION = 1;
 
 /** Android writes a value above 2 MiB without an error, and then cannot read it. */
-export const MAX_VALUE_BYTES = 1_900_000;
+const MAX_VALUE_BYTES = 1_900_000;
 
 /** Records this app's schema version, or throws if a newer app has written to the store. */
 export const ensureSchemaVersion = async (keyValueStore: KeyValueStore): Promise<void> => {

@@ -135,6 +135,8 @@ describe('import', () => {
   it('names the cause for a truncated file', async () => {
     await pickFile(BACKUP_TEXT.slice(0, 100));
 
-    expect(screen.getByText('It is cut off or damaged. Nothing was changed.')).toBeOnTheScreen();
+    expect(
+      screen.getByText('It is cut off, or its JSON is damaged. Nothing was changed.'),
+    ).toBeOnTheScreen();
   });
 });

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { timerDefinitionSchema } from '@/core/timer/definitionSchema';
 
 /** `timer` is `null` if the description is not a timer. Strict mode needs an object at the root. */
-export const modelReplySchema = z.object({ timer: timerDefinitionSchema.nullable() });
+export const modelReplySchema = z.compile(z.object({ timer: timerDefinitionSchema.nullable() }));
 
 export type ModelReply = z.infer<typeof modelReplySchema>;
 

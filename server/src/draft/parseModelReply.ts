@@ -2,7 +2,7 @@ import type { z } from 'zod';
 
 import { createTransientTimer } from '@/core/draft/createTransientTimer';
 import { parseJson } from '@/core/json';
-import { listTimerIssues } from '@/core/timer/validateTimer';
+import { listCrossFieldIssues } from '@/core/timer/validateTimer';
 
 import { type ModelReply, modelReplySchema } from './modelReplySchema';
 
@@ -37,7 +37,7 @@ export const parseModelReply = (content: string): ParsedModelReply => {
   }
 
   const { timer } = parsed.data;
-  const timerIssues = timer ? listTimerIssues(createTransientTimer(timer)) : [];
+  const timerIssues = timer ? listCrossFieldIssues(createTransientTimer(timer)) : [];
   return {
     timer,
     issues: timerIssues.map(({ path, code }) => formatIssue(['timer', ...path], code)),

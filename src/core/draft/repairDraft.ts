@@ -1,6 +1,7 @@
 import { limitFlatStepCount } from './limitFlatStepCount';
 import { repairItems } from './repairItems';
-import { isRecord, type RepairState, repairText } from './repairValues';
+import { isRecord } from '../json';
+import { type RepairState, repairText } from './repairValues';
 import type { TimerDefinition } from '../timer/definitionSchema';
 import { TIMER_LIMITS } from '../timer/limits';
 import { hasGroup } from '../timer/timerItems';

@@ -1,3 +1,4 @@
+import { isRecord } from '../json';
 import { clampNumber } from '../math';
 import { truncateText } from '../text';
 import { colorSchema } from '../timer/definitionSchema';
@@ -7,9 +8,6 @@ export interface RepairState {
   /** Set by a repair that drops a step or a cue, or changes a time or a count. */
   wasAdjusted: boolean;
 }
-
-export const isRecord = (value: unknown): value is Record<string, unknown> =>
-  typeof value === 'object' && value !== null && !Array.isArray(value);
 
 /** Accepts a number or a numeric string. */
 export const parseNumber = (value: unknown): number | undefined => {

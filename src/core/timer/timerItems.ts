@@ -1,5 +1,7 @@
+import { isRecord } from '../json';
 import { sumValues } from '../math';
 import type { ItemDefinition } from './definitionSchema';
+import { TIMER_LIMITS } from './limits';
 import type { RepeatGroup, Step, TimerItem } from './timerSchema';
 
 export const listGroups = (items: readonly TimerItem[]): RepeatGroup[] =>
@@ -12,8 +14,14 @@ export const listSteps = (items: readonly TimerItem[]): Step[] =>
 export const hasGroup = (items: readonly ItemDefinition[]): boolean =>
   items.some((item) => item.kind === 'group');
 
-export const countItems = (items: readonly ItemDefinition[]): number =>
-  sumValues(items, (item) => (item.kind === 'group' ? 1 + item.steps.length : 1));
+/** Counts groups and all steps. `items` need not be validated yet. */
+export const countItems = (items: readonly unknown[]): number =>
+  sumValues(items, (item) =>
+    isRecord(item) && Array.isArray(item.steps) ? 1 + item.steps.length : 1,
+  );
+
+export const isWithinItemLimit = (items: readonly unknown[]): boolean =>
+  countItems(items) <= TIMER_LIMITS.maxItemCount;
 
 export const findStep = (items: readonly TimerItem[], stepId: string): Step | undefined =>
   listSteps(items).find((step) => step.id === stepId);

@@ -7,13 +7,14 @@ import {
   timerDefinitionSchema,
 } from './definitionSchema';
 import { TIMER_LIMITS } from './limits';
+import { isWithinItemLimit } from './timerItems';
 
 export const idSchema = z.string().min(1).max(64);
 export const dateTimeSchema = z.iso.datetime({ offset: true });
 
 // Lengths are checked before elements, so that an oversized array is refused without parsing it.
 const cueListSchema = z.array(z.unknown()).max(TIMER_LIMITS.maxCueCount, 'tooManyCues');
-const itemListSchema = z.array(z.unknown()).max(TIMER_LIMITS.maxItemCount, 'tooManyItems');
+const itemListSchema = z.array(z.unknown()).refine(isWithinItemLimit, 'tooManyItems');
 
 const cueSchema = cueDefinitionSchema.extend({ id: idSchema });
 
@@ -24,7 +25,7 @@ const stepSchema = stepDefinitionSchema.extend({
 
 const groupSchema = groupDefinitionSchema.extend({
   id: idSchema,
-  steps: itemListSchema.pipe(z.array(stepSchema).min(1, 'emptyGroup')),
+  steps: z.array(stepSchema),
 });
 
 const itemSchema = z.discriminatedUnion('kind', [stepSchema, groupSchema]);
@@ -39,7 +40,7 @@ export const runControlsSchema = z.object({
 /** Validates each field alone. `validateTimer` adds the rules that span several fields. */
 export const timerSchema = timerDefinitionSchema.extend({
   id: idSchema,
-  items: itemListSchema.pipe(z.array(itemSchema).min(1, 'noSteps')),
+  items: itemListSchema.pipe(z.array(itemSchema)),
   runControls: runControlsSchema,
   source: z.enum(['manual', 'ai', 'template']),
   isFavorite: z.boolean().default(false),

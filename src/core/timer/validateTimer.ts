@@ -3,8 +3,8 @@ import type { ZodType } from 'zod';
 import { createFailure, createSuccess, type Result } from '../result';
 import type { CueDefinition } from './definitionSchema';
 import { TIMER_LIMITS } from './limits';
-import { countItems, hasGroup, listGroups, listSteps } from './timerItems';
-import { type Step, type Timer, timerSchema } from './timerSchema';
+import { hasGroup, isWithinItemLimit, listGroups, listSteps } from './timerItems';
+import { type RepeatGroup, type Step, type Timer, timerSchema } from './timerSchema';
 import { getTimerTotals } from './timerTotals';
 
 const TIMER_ISSUE_CODES = [
@@ -55,19 +55,23 @@ const listCueIssues = (step: Step, stepPath: PropertyKey[]): TimerIssue[] =>
     return code ? { code, path: [...stepPath, 'cues', cueIndex] } : [];
   });
 
+const listGroupIssues = ({ steps }: RepeatGroup, groupPath: PropertyKey[]): TimerIssue[] =>
+  steps.length === 0
+    ? [{ code: 'emptyGroup', path: [...groupPath, 'steps'] }]
+    : steps.flatMap((step, stepIndex) => listCueIssues(step, [...groupPath, 'steps', stepIndex]));
+
 const hasDuplicateId = (entries: readonly { id: string }[]): boolean =>
   entries.length > 1 && new Set(entries.map(({ id }) => id)).size < entries.length;
 
 /** Checks the rules that span several fields. `timer` may have fields that are out of range. */
-const listCrossFieldIssues = (timer: Timer): TimerIssue[] => {
+export const listCrossFieldIssues = (timer: Timer): TimerIssue[] => {
   const issues = timer.items.flatMap((item, itemIndex) =>
     item.kind === 'step'
       ? listCueIssues(item, ['items', itemIndex])
-      : item.steps.flatMap((step, stepIndex) =>
-          listCueIssues(step, ['items', itemIndex, 'steps', stepIndex]),
-        ),
+      : listGroupIssues(item, ['items', itemIndex]),
   );
-  if (countItems(timer.items) > TIMER_LIMITS.maxItemCount) {
+  if (timer.items.length === 0) issues.push({ code: 'noSteps', path: ['items'] });
+  if (!isWithinItemLimit(timer.items)) {
     issues.push({ code: 'tooManyItems', path: ['items'] });
   }
   if (getTimerTotals(timer).stepCount > TIMER_LIMITS.maxFlatStepCount) {

@@ -7,11 +7,14 @@ import { type Settings, settingsSchema } from '../settings/settingsSchema';
 import { truncateText } from '../text';
 import { FILE_FORMAT, FILE_VERSION, MAX_FILE_BYTES } from './exportFile';
 import { TIMER_LIMITS } from '../timer/limits';
-import type { Timer } from '../timer/timerSchema';
+import { type Timer, timerSchema } from '../timer/timerSchema';
 import { type TimerIssue, validateTimer } from '../timer/validateTimer';
 
 /** More valid timers or sessions than this cannot fit in `MAX_FILE_BYTES`. */
 const MAX_ENTRY_COUNT = 40_000;
+
+/** The preview lists this many entries. Collecting issues is slow, so later ones get none. */
+export const MAX_LISTED_ENTRY_COUNT = 30;
 
 export type ImportFailure =
   'tooLarge' | 'empty' | 'notUtf8' | 'damaged' | 'foreign' | 'newerVersion';
@@ -60,7 +63,9 @@ const validateBody = (body: z.infer<typeof bodySchema>): ImportContent => {
   const timers: Timer[] = [];
   const invalidTimers: InvalidTimer[] = [];
   body.timers.forEach((entry, index) => {
-    const validation = validateTimer(entry);
+    const shouldValidateFully =
+      invalidTimers.length < MAX_LISTED_ENTRY_COUNT || z.validate(timerSchema, entry);
+    const validation = shouldValidateFully ? validateTimer(entry) : createFailure<TimerIssue[]>([]);
     if (validation.isOk) {
       timers.push(validation.value);
       return;
@@ -74,7 +79,9 @@ const validateBody = (body: z.infer<typeof bodySchema>): ImportContent => {
   });
 
   const sessionEntries = body.sessions ?? [];
-  const sessions = sessionEntries.flatMap((entry) => sessionSchema.safeParse(entry).data ?? []);
+  const sessions = sessionEntries
+    .filter((entry) => z.validate(sessionSchema, entry))
+    .map((entry) => sessionSchema.parse(entry));
   const settings = settingsSchema.safeParse(body.settings).data ?? null;
   return {
     timers,

@@ -481,7 +481,7 @@ export const en = {
       tooLarge: 'It is larger than {{megabytes}} MB.',
       empty: 'It is empty.',
       notUtf8: 'It is not UTF-8 text. Choose a Rondo .json file, or save it again as UTF-8.',
-      damaged: 'It is cut off or damaged.',
+      damaged: 'It is cut off, or its JSON is damaged.',
       foreign: 'It is not a Rondo timer or backup.',
       newerVersion: 'It is from a newer version of Rondo. Update the app to open it.',
       unreadable: "It couldn't be opened.",

@@ -487,7 +487,7 @@ export const es: Translation = {
       tooLarge: 'Ocupa más de {{megabytes}} MB.',
       empty: 'Está vacío.',
       notUtf8: 'No es texto UTF-8. Elige un archivo .json de Rondo o guárdalo de nuevo como UTF-8.',
-      damaged: 'Está incompleto o dañado.',
+      damaged: 'Está incompleto o su JSON está dañado.',
       foreign: 'No es un temporizador ni un respaldo de Rondo.',
       newerVersion: 'Es de una versión más reciente de Rondo. Actualiza la app para abrirlo.',
       unreadable: 'No se pudo abrir.',

@@ -488,7 +488,7 @@ export const pt: Translation = {
       empty: 'Ele está vazio.',
       notUtf8:
         'Ele não é texto UTF-8. Escolha um arquivo .json do Rondo ou salve-o de novo como UTF-8.',
-      damaged: 'Ele está incompleto ou danificado.',
+      damaged: 'Ele está incompleto ou o JSON está danificado.',
       foreign: 'Ele não é um timer nem um backup do Rondo.',
       newerVersion: 'Ele é de uma versão mais nova do Rondo. Atualize o app para abri-lo.',
       unreadable: 'Não foi possível abri-lo.',

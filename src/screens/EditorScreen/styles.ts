@@ -17,10 +17,5 @@ export const useEditorStyles = defineStyles((colors) => ({
   },
   groupControls: { marginLeft: 'auto', paddingVertical: SPACING.sm },
   groupDetails: { paddingBottom: SPACING.sm },
-  addStepRow: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    minHeight: SIZES.control,
-  },
+  addStepRow: { gap: SPACING.md, minHeight: SIZES.control },
 }));

@@ -5,6 +5,5 @@ import { SPACING } from '@/theme/metrics';
 export const styles = StyleSheet.create({
   paletteCard: { paddingHorizontal: SPACING.xs, paddingVertical: SPACING.md },
   presets: { flexWrap: 'wrap', gap: 6 },
-  addCueButton: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   sliderScale: { justifyContent: 'space-between', marginTop: -SPACING.sm },
 });

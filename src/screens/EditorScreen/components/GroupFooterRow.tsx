@@ -1,11 +1,8 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { layoutStyles } from '@/components/layout/layoutStyles';
 import { CardSegment } from '@/components/ui/CardSegment';
-import { Icon } from '@/components/ui/Icon';
-import { Touchable } from '@/components/ui/Touchable';
-import { Typography } from '@/components/ui/Typography';
+import { AddButton } from '@/components/ui/AddButton';
 import { addStep } from '@/core/editor/itemEdits';
 
 import { useItemEdit } from '../hooks/useItemEdit';
@@ -29,16 +26,11 @@ export const GroupFooterRow = memo(function GroupFooterRow({
       isLast
       style={[styles.groupBorder, styles.itemEnd, isGroupDragged && styles.dimmed]}
     >
-      <Touchable
-        aria-label={t('editor.addStepToGroup')}
+      <AddButton
+        label={t('editor.addStepToGroup')}
         onPress={() => editItems((timer, context) => addStep(timer, groupId, context))}
         style={styles.addStepRow}
-      >
-        <Icon name="add" size={22} tone="accentText" />
-        <Typography variant="bodyStrong" tone="accentText" style={layoutStyles.shrinkable}>
-          {t('editor.addStepToGroup')}
-        </Typography>
-      </Touchable>
+      />
     </CardSegment>
   );
 });

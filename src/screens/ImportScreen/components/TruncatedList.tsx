@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Section } from '@/components/layout/Section';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow, type ListRowProps } from '@/components/ui/ListRow';
-
-const MAX_ROW_COUNT = 30;
+import { MAX_LISTED_ENTRY_COUNT } from '@/core/transfer/parseImportFile';
 
 interface TruncatedListProps<Entry> {
   title: string;
@@ -21,11 +20,11 @@ export const TruncatedList = <Entry,>({
 }: TruncatedListProps<Entry>): ReactNode => {
   const { t } = useTranslation();
   if (entries.length === 0) return null;
-  const omittedCount = entries.length - MAX_ROW_COUNT;
+  const omittedCount = entries.length - MAX_LISTED_ENTRY_COUNT;
   return (
     <Section title={title}>
       <ListCard>
-        {entries.slice(0, MAX_ROW_COUNT).map((entry, index) => (
+        {entries.slice(0, MAX_LISTED_ENTRY_COUNT).map((entry, index) => (
           <ListRow key={index} {...getRowProps(entry)} />
         ))}
         {omittedCount > 0 && (

@@ -1,14 +1,12 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { layoutStyles } from '@/components/layout/layoutStyles';
 import { Section } from '@/components/layout/Section';
-import { Icon } from '@/components/ui/Icon';
+import { AddButton } from '@/components/ui/AddButton';
 import { IconCircle } from '@/components/ui/IconCircle';
 import { LinkRow } from '@/components/ui/LinkRow';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
-import { Touchable } from '@/components/ui/Touchable';
 import { Typography } from '@/components/ui/Typography';
 import { NEW_CUE_DEFINITION } from '@/core/editor/cueEdits';
 import { isCueApplicable } from '@/core/run/cueTimeline';
@@ -20,7 +18,6 @@ import { formatIssue } from '@/i18n/formatTimer';
 import { useServices } from '@/services/services';
 import { editStep } from '@/state/editorActions';
 
-import { styles } from '../styles';
 import { CUE_ICONS } from './cueIcons';
 import { CueSheet } from './CueSheet';
 
@@ -66,17 +63,11 @@ export const CueList = ({ step }: { step: Step }): ReactNode => {
     <Section
       title={t('step.cues')}
       action={
-        <Touchable
-          aria-label={t('step.addCue')}
+        <AddButton
+          label={t('step.addCue')}
           disabled={isFull || openCue !== undefined}
           onPress={addCue}
-          style={styles.addCueButton}
-        >
-          <Icon name="add" size={22} tone="accentText" />
-          <Typography variant="bodyStrong" tone="accentText" style={layoutStyles.shrinkable}>
-            {t('step.addCue')}
-          </Typography>
-        </Touchable>
+        />
       }
     >
       {isFull && (

@@ -30,5 +30,5 @@ export const MuteSettingLink = (): ReactNode => {
 };
 
 const styles = StyleSheet.create({
-  link: { ...layoutStyles.centered, flexDirection: 'row', gap: 6, marginTop: SPACING.sm },
+  link: { ...layoutStyles.centered, flexDirection: 'row', gap: 6, marginVertical: -SPACING.md },
 });

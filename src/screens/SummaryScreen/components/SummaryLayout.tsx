@@ -70,11 +70,11 @@ export const SummaryLayout = ({
             <TotalTimeCard timer={timer} />
             <Section title={t('summary.runControls')}>
               <RunControlSwitches runControls={timer.runControls} onChange={onChangeRunControls} />
+              <MuteSettingLink />
             </Section>
             <Section title={t('summary.stepsAndCues')} />
           </Column>
         }
-        ListFooterComponent={MuteSettingLink}
         initialNumToRender={INITIAL_ROW_COUNT}
         {...pageListProps}
       />

@@ -76,3 +76,10 @@ it('reports invalid settings instead of offering them', async () => {
     hasInvalidSettings: true,
   });
 });
+
+it('keeps a valid timer that follows more invalid ones than the preview lists', async () => {
+  const { value } = await parseContent(buildFileText({ timers: [...Array(50).fill({}), TIMER] }));
+
+  expect(value.timers).toEqual([TIMER]);
+  expect(value.invalidTimers).toHaveLength(50);
+});
