@@ -8,7 +8,7 @@ import { usePageListProps } from '@/components/layout/usePageScrollProps';
 import { useExclusiveAction } from '@/components/ui/useExclusiveAction';
 import { searchTimers, sortTimers } from '@/core/timer/timerList';
 import type { Timer } from '@/core/timer/timerSchema';
-import { useTimers } from '@/data/timerQueries';
+import { useTimers, useTimersQuery } from '@/data/timerQueries';
 import { useRunLauncher } from '@/hooks/useRunLauncher';
 import { useStackNavigation } from '@/navigation/routes';
 
@@ -32,6 +32,7 @@ export const LibraryScreen = (): ReactNode => {
   const pageListProps = usePageListProps();
   const navigation = useStackNavigation();
   const timers = useTimers();
+  const { isPending } = useTimersQuery();
   const startTimer = useExclusiveAction(useRunLauncher().startTimer);
   const [query, setQuery] = useState<string | null>(null);
   const [menuTimer, setMenuTimer] = useState<Timer | null>(null);
@@ -45,6 +46,7 @@ export const LibraryScreen = (): ReactNode => {
   // Below a long list, the templates render only once the user scrolls near them.
   const [hasReachedEnd, setHasReachedEnd] = useState(false);
   const isEndNear = hasReachedEnd || timers.length <= INITIAL_CARD_COUNT;
+  const areTemplatesVisible = isBrowsing && isEndNear && !isPending;
 
   const openSummary = useCallback(
     (timer: Timer) => navigation.navigate('Summary', { timerId: timer.id }),
@@ -83,9 +85,9 @@ export const LibraryScreen = (): ReactNode => {
         )}
         ListHeaderComponent={isBrowsing ? <TimerListHeader onSearch={() => setQuery('')} /> : null}
         ListEmptyComponent={<EmptyLibrary isSearching={query !== null} />}
-        onEndReached={() => setHasReachedEnd(true)}
+        onEndReached={() => setHasReachedEnd(timers.length > 0)}
         onEndReachedThreshold={1}
-        ListFooterComponent={isBrowsing && isEndNear ? TemplateGrid : null}
+        ListFooterComponent={areTemplatesVisible ? TemplateGrid : null}
         ListFooterComponentStyle={styles.templates}
         initialNumToRender={INITIAL_CARD_COUNT}
         {...pageListProps}

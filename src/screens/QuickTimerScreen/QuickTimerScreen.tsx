@@ -47,7 +47,6 @@ export const QuickTimerScreen = (): ReactNode => {
       }
     >
       <Column gap="md">
-        <TotalTimeCard timer={timer} />
         <ListCard>
           {PRESET_IDS.map((presetId) => {
             const field = `${presetId}Sec` as const;
@@ -72,6 +71,7 @@ export const QuickTimerScreen = (): ReactNode => {
             onChange={(roundCount) => changeValues({ roundCount })}
           />
         </ListCard>
+        <TotalTimeCard timer={timer} />
       </Column>
     </Screen>
   );

@@ -5,17 +5,20 @@ import { StyleSheet } from 'react-native';
 import { layoutStyles } from '@/components/layout/layoutStyles';
 import { Row } from '@/components/layout/Stack';
 import { formatDuration } from '@/core/duration';
-import { getDisplayedRound, getTotalRemainingSec } from '@/core/run/runProgress';
+import { getTotalRemainingSec } from '@/core/run/runProgress';
 import { formatProgress } from '@/i18n/formatRun';
 
 import { useRunDisplay } from '../RunDisplayContext';
 import { RunText } from './RunText';
 
-/** "Set 1/4 · Round 2/5" is twice as long as other progress texts, so both figures shrink. */
+/** The number of characters of both figures that fit on their line at full size. */
+const MAX_FULL_SIZE_LENGTH = 19;
+
 const useFigureSize = (): number => {
-  const { run, isCompact } = useRunDisplay();
-  const hasSets = (getDisplayedRound(run)?.setCount ?? 1) > 1;
-  return (isCompact ? 28 : 36) * (hasSets ? 0.75 : 1);
+  const { t } = useTranslation();
+  const { run, nowMs, isCompact } = useRunDisplay();
+  const { length } = formatProgress(t, run) + formatDuration(getTotalRemainingSec(run, nowMs));
+  return (isCompact ? 28 : 36) * (length > MAX_FULL_SIZE_LENGTH ? 0.75 : 1);
 };
 
 export const ProgressText = (): ReactNode => {
