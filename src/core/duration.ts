@@ -2,6 +2,9 @@ export const MS_PER_SECOND = 1000;
 export const SECONDS_PER_MINUTE = 60;
 const SECONDS_PER_HOUR = 3600;
 
+/** The longest time between the two taps of a double tap. */
+export const DOUBLE_TAP_INTERVAL_MS = 350;
+
 export const padTwoDigits = (value: number): string => String(value).padStart(2, '0');
 
 /** Formats `durationSec` as `m:ss`, or as `h:mm:ss` from one hour. Fractions round up. */

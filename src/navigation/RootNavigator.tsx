@@ -11,10 +11,12 @@ import { ImportScreen } from '@/screens/ImportScreen/ImportScreen';
 import { QuickTimerScreen } from '@/screens/QuickTimerScreen/QuickTimerScreen';
 import { RunScreen } from '@/screens/RunScreen/RunScreen';
 import { SessionScreen } from '@/screens/SessionScreen/SessionScreen';
+import { SettingsScreen } from '@/screens/SettingsScreen/SettingsScreen';
 import { StepDetailScreen } from '@/screens/StepDetailScreen/StepDetailScreen';
 import { SummaryScreen } from '@/screens/SummaryScreen/SummaryScreen';
 import { useTheme } from '@/theme/theme';
 
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { HomeDrawer } from './HomeDrawer';
 import type { StackParamList } from './routes';
 
@@ -30,6 +32,7 @@ export const RootNavigator = (): ReactNode => {
       theme={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.page } }}
     >
       <Stack.Navigator
+        screenLayout={({ children }) => <DoubleTapGuard>{children}</DoubleTapGuard>}
         screenOptions={{
           headerShown: false,
           orientation: 'portrait_up',
@@ -53,6 +56,7 @@ export const RootNavigator = (): ReactNode => {
         />
         <Stack.Screen name="Done" component={DoneScreen} options={{ animation: 'fade' }} />
         <Stack.Screen name="Session" component={SessionScreen} />
+        <Stack.Screen name="SettingsFromSummary" component={SettingsScreen} />
         <Stack.Screen name="Import" component={ImportScreen} />
       </Stack.Navigator>
     </NavigationContainer>

@@ -30,6 +30,8 @@ export type StackParamList = {
   Run: undefined;
   Done: { session: Session };
   Session: { session: Session };
+  /** Settings above a Summary, so that Back returns to it. */
+  SettingsFromSummary: undefined;
   Import: undefined;
 };
 

@@ -2,7 +2,12 @@ import { getMonthId } from '@/core/history/sessionCalendar';
 import type { CreateId } from '@/core/timer/createTimer';
 import type { Timer } from '@/core/timer/timerSchema';
 import type { Backup } from '@/core/transfer/exportFile';
-import { listNewSessions, listNewTimers, mergeTimers } from '@/core/transfer/mergeImport';
+import {
+  listNewSessions,
+  listNewTimers,
+  mergeTimers,
+  relinkSessions,
+} from '@/core/transfer/mergeImport';
 import type { ImportContent } from '@/core/transfer/parseImportFile';
 
 import type { JsonStore } from './jsonStore';
@@ -47,12 +52,18 @@ export const createTransferRepository = (
     };
   },
 
-  applyImport: ({ timers, sessions, settings }) =>
-    jsonStore.updateValues(async (stageUpdate) => {
+  applyImport: async ({ timers, sessions, settings }) => {
+    const linkedSessions = relinkSessions(
+      sessions,
+      timers,
+      await jsonStore.readValue(STORED_TIMERS),
+    );
+    await jsonStore.updateValues(async (stageUpdate) => {
       await stageUpdate(STORED_TIMERS, (storedTimers) =>
         mergeTimers(timers, storedTimers, createId),
       );
-      await stageSessions(stageUpdate, sessions);
+      await stageSessions(stageUpdate, linkedSessions);
       if (settings) await stageUpdate(STORED_SETTINGS, () => settings);
-    }),
+    });
+  },
 });

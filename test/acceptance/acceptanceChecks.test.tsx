@@ -141,7 +141,7 @@ describe('8. AI draft', () => {
   it('leaves the library unchanged without Save', async () => {
     const { keyValueStore } = await generateDraft();
 
-    await tapControls('Back', 'Back');
+    await tapControls('Back', 'Back', 'Discard');
 
     expect(screen.getByText('No timers yet')).toBeOnTheScreen();
     expect(keyValueStore.getTexts()).toEqual({});

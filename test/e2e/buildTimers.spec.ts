@@ -129,3 +129,15 @@ test('a held stepper button repeats', async ({ app }) => {
 
   await expect(app.getControl('Duration, seconds', 'textbox')).not.toHaveValue(/^0[01]$/);
 });
+
+test('erasing a typed number restores the earlier value', async ({ app, page }) => {
+  await app.tapControl('Add repeat group');
+  await app.tapControl('Work');
+  await app.tapControl('Duration, seconds', 'textbox');
+
+  await page.keyboard.type('4');
+  await page.keyboard.press('Backspace');
+  await app.tapControl('Done');
+
+  await expect(app.getControl('Work')).toContainText('0:30');
+});

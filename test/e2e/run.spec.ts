@@ -65,3 +65,12 @@ test('rotation keeps the position and the touch lock', async ({ app, page }) => 
   await expect(page.getByRole('timer')).toHaveText('0:20');
   await expect(app.getControl('Hold to unlock')).toBeInViewport();
 });
+
+test('a double tap on Start does not reach the Skip button below it', async ({ app }) => {
+  await app.openApp({ timers: [buildTimer({ items: buildSteps(2, { durationSec: 600 }) })] });
+  await app.tapControl('Intervals');
+
+  await app.getControl('Start').dblclick({ delay: 60 });
+
+  await expect(app.getText('Step 1/2')).toBeVisible();
+});

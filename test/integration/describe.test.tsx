@@ -45,13 +45,16 @@ it.each([
   expect(screen.getByLabelText(FIELD_LABEL)).toHaveDisplayValue('20/10 × 8');
 });
 
-it.each(['Cancel', 'Back'])('aborts the request on %s', async (controlName) => {
-  const { signal } = await generateWithReply(createSuccess(INTERVAL_DRAFT));
+it.each([[['Cancel']], [['Back', 'Discard']]])(
+  'aborts the request after %j',
+  async (controlNames) => {
+    const { signal } = await generateWithReply(createSuccess(INTERVAL_DRAFT));
 
-  await tapControl(controlName);
+    await tapControls(...controlNames);
 
-  expect(signal.aborted).toBe(true);
-});
+    expect(signal.aborted).toBe(true);
+  },
+);
 
 it('ignores a reply that arrives after Cancel', async () => {
   await generateWithReply(createSuccess(INTERVAL_DRAFT));

@@ -84,6 +84,14 @@ describe('a template', () => {
     expect(keyValueStore.getValue('timers')).toHaveLength(1);
   });
 
+  it('does not reuse a copy whose text differs', async () => {
+    await launchWithTimer(buildIntervalTimer({ name: 'Boxeo', templateId: 'boxing' }));
+
+    await tapControl('Boxing rounds');
+
+    expect(getControl('Boxing rounds', 'heading')).toBeOnTheScreen();
+  });
+
   it('becomes an ordinary timer when it is saved in the Editor', async () => {
     const { keyValueStore } = await launchApp();
 

@@ -3,10 +3,10 @@ import { StyleSheet } from 'react-native';
 
 import { SPACING } from '@/theme/metrics';
 
-import { layoutStyles } from '../layout/layoutStyles';
 import { Icon } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
 import { Typography } from './Typography';
+import { layoutStyles } from '../layout/layoutStyles';
 
 /** A plus sign and a label in the accent color, without a background. */
 export const AddButton = ({

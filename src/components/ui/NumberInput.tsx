@@ -20,6 +20,7 @@ export const NumberInput = ({
   ...inputProps
 }: NumberInputProps): ReactNode => {
   const [typedText, setTypedText] = useState<string | null>(null);
+  const [textBeforeFocus, setTextBeforeFocus] = useState(displayText);
   return (
     <ThemedInput
       inputMode="numeric"
@@ -29,9 +30,10 @@ export const NumberInput = ({
       onChangeText={(text) => {
         const digits = text.replace(/\D/g, '');
         setTypedText(digits);
-        onChangeNumber(Number(digits));
+        onChangeNumber(Number(digits || textBeforeFocus));
       }}
       onFocus={(event) => {
+        setTextBeforeFocus(displayText);
         setTypedText('');
         onFocus?.(event);
       }}

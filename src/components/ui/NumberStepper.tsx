@@ -10,8 +10,6 @@ import { StepperFrame } from './StepperFrame';
 import { Typography } from './Typography';
 import { Row } from '../layout/Stack';
 
-const MAX_DIGIT_COUNT = 5;
-
 interface NumberStepperProps {
   label: string;
   value: number;
@@ -42,7 +40,7 @@ export const NumberStepper = ({
         <NumberInput
           label={label}
           displayText={String(value)}
-          maxLength={MAX_DIGIT_COUNT}
+          maxLength={String(maximum).length + 1}
           textStyle={TEXT_STYLES.time}
           maxFontSizeMultiplier={1}
           style={[styles.input, hasUnit && styles.inputWithUnit]}

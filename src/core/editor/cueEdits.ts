@@ -28,7 +28,7 @@ export const convertCue = (cue: CueDefinition, type: CueType, step: Step): CueDe
     case 'countdown': {
       const countdownSec = clampNumber(step.durationSec, 1, DEFAULT_COUNTDOWN_SEC);
       return step.isManualAdvance
-        ? defineCountdownCue(countdownSec, 'start', 0)
+        ? defineCountdownCue(countdownSec, 'start')
         : defineCountdownCue(countdownSec);
     }
   }

@@ -1,4 +1,4 @@
-import { MS_PER_SECOND } from '../duration';
+import { DOUBLE_TAP_INTERVAL_MS, MS_PER_SECOND } from '../duration';
 import {
   getCurrentStep,
   getStepDeadlineMs,
@@ -92,6 +92,14 @@ export const resumeRun: RunTransition = (run, nowMs) =>
 
 export const skipStep: RunTransition = (run, nowMs) =>
   enterStep(run, run.state.flatIndex + 1, nowMs);
+
+/** Ends an untimed step and starts the next one, even if the run was paused. */
+export const continueRun: RunTransition = (run, nowMs) => {
+  // Between two untimed steps, the second tap of a double tap would end the new step too.
+  const isDoubleTap =
+    run.state.status === 'running' && getStepElapsedMs(run, nowMs) < DOUBLE_TAP_INTERVAL_MS;
+  return isDoubleTap ? run : skipStep(resumeRun(run, nowMs), nowMs);
+};
 
 /** Starts the previous step again, or the current one if it is the first. */
 export const rewindStep: RunTransition = (run, nowMs) =>

@@ -44,10 +44,11 @@ export const defineColorCue = (
   targetColor,
 });
 
+/** By default, the countdown ends with the step whatever its length. */
 export const defineCountdownCue = (
   countdownSec: number,
   anchor: CueAnchor = 'beforeEnd',
-  offsetSec = countdownSec,
+  offsetSec = 0,
 ): CueDefinition => ({ type: 'countdown', anchor, offsetSec, ...EMPTY_CUE_SETTINGS, countdownSec });
 
 export const defineStep = (

@@ -1,11 +1,7 @@
 import type { Session } from '../history/sessionSchema';
 import type { CreateId } from '../timer/createTimer';
-import { timerDefinitionSchema } from '../timer/definitionSchema';
+import { serializeDefinition } from '../timer/serializeDefinition';
 import type { Timer } from '../timer/timerSchema';
-
-// Parsing strips ids and metadata, and fixes the key order.
-const serializeDefinition = (timer: Timer): string =>
-  JSON.stringify(timerDefinitionSchema.parse(timer));
 
 /** Keeps the imported timers whose name, steps or cues differ from those of every stored timer. */
 export const listNewTimers = (
@@ -39,4 +35,26 @@ export const listNewSessions = (
   const sessionsById = new Map(importedSessions.map((session) => [session.id, session]));
   for (const { id } of storedSessions) sessionsById.delete(id);
   return [...sessionsById.values()];
+};
+
+/** Points the sessions of each timer that an import skips at the equal timer that is stored. */
+export const relinkSessions = (
+  sessions: readonly Session[],
+  importedTimers: readonly Timer[],
+  storedTimers: readonly Timer[],
+): Session[] => {
+  const storedIdsByDefinition = new Map(
+    storedTimers.map((timer) => [serializeDefinition(timer), timer.id]),
+  );
+  const storedIdsByImportedId = new Map(
+    importedTimers.map((timer) => [
+      timer.id,
+      storedIdsByDefinition.get(serializeDefinition(timer)),
+    ]),
+  );
+  for (const { id } of storedTimers) storedIdsByImportedId.delete(id);
+  return sessions.map((session) => ({
+    ...session,
+    timerId: storedIdsByImportedId.get(session.timerId) ?? session.timerId,
+  }));
 };

@@ -13,6 +13,7 @@ import { useAddSession } from '@/data/sessionQueries';
 import { useRunLauncher } from '@/hooks/useRunLauncher';
 import { useTimerLookup } from '@/hooks/useTimerLookup';
 import type { ScreenProps } from '@/navigation/routes';
+import { getFailureCause } from '@/storage/storageError';
 
 export const DoneScreen = ({ route, navigation }: ScreenProps<'Done'>): ReactNode => {
   const { t } = useTranslation();
@@ -22,7 +23,7 @@ export const DoneScreen = ({ route, navigation }: ScreenProps<'Done'>): ReactNod
   const startTimer = useExclusiveAction(useRunLauncher().startTimer);
   const openLibrary = (): void => navigation.popTo('Home', { screen: 'Library' });
 
-  const { mutate: addSession, isError } = useAddSession();
+  const { mutate: addSession, error } = useAddSession();
   useEffect(() => addSession(session), [addSession, session]);
 
   return (
@@ -47,8 +48,12 @@ export const DoneScreen = ({ route, navigation }: ScreenProps<'Done'>): ReactNod
         </ButtonRow>
       }
     >
-      {isError && (
-        <Notice variant="error" title={t('storage.saveFailed')} message={t('session.notRecorded')}>
+      {error && (
+        <Notice
+          variant="error"
+          title={t('storage.saveFailed')}
+          message={`${t('session.notRecorded')} ${t(`storage.causes.${getFailureCause(error)}`)}`}
+        >
           <CapsuleButton
             variant="secondary"
             label={t('common.tryAgain')}

@@ -1,3 +1,4 @@
+import { useRoute } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -17,11 +18,16 @@ import { SoundSection } from './components/SoundSection';
 
 export const SettingsScreen = (): ReactNode => {
   const { t } = useTranslation();
+  const isInDrawer = useRoute().name === 'Settings';
   const settings = useSettings();
   const { mutate: updateSettings } = useUpdateSettings();
 
   return (
-    <Screen header={<ScreenHeader navigationButton="menu" title={t('settings.title')} />}>
+    <Screen
+      header={
+        <ScreenHeader navigationButton={isInDrawer ? 'menu' : 'back'} title={t('settings.title')} />
+      }
+    >
       <SoundSection />
       <AppearanceSection />
       <Section title={t('settings.runningSection')}>

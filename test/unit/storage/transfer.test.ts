@@ -88,3 +88,15 @@ describe('a timer that was edited after its export', () => {
     expect(await storage.listTimers()).toHaveLength(2);
   });
 });
+
+it("links a skipped timer's sessions to the equal timer that is stored", async () => {
+  const storage = createStorage({ timers: [buildTimer({ id: 'stored' })] });
+  const text = buildFileText({
+    timers: [buildTimer({ id: 'exported' })],
+    sessions: [buildSession({ timerId: 'exported' })],
+  });
+
+  await importText(storage, text);
+
+  expect((await storage.readBackup()).sessions).toMatchObject([{ timerId: 'stored' }]);
+});

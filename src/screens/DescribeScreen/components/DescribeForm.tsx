@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
@@ -11,6 +12,7 @@ import { Notice } from '@/components/ui/Notice';
 import { draftRequestSchema } from '@/core/draft/draftRequest';
 import type { Draft } from '@/core/draft/repairDraft';
 import { useDraftRequest } from '@/data/useDraftRequest';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useOpenEditor } from '@/hooks/useOpenEditor';
 import { useTimerFactory } from '@/hooks/useTimerFactory';
 import type { DraftClient } from '@/services/draftClient';
@@ -25,6 +27,10 @@ export const DescribeForm = ({ draftClient }: { draftClient: DraftClient }): Rea
   const { createFromDefinition } = useTimerFactory();
   const isOnline = useIsOnline();
   const [description, setDescription] = useState('');
+  const exampleTexts = Object.values(t('describe.examples', { returnObjects: true }));
+  const hasOwnText = !['', ...exampleTexts].includes(description.trim());
+  // Saving the draft removes this screen from below the Editor, which must not ask.
+  useDiscardGuard(useIsFocused() && hasOwnText);
 
   const openDraft = ({ definition, wasAdjusted }: Draft): void => {
     const name = definition.name || t('create.title');
@@ -45,16 +51,14 @@ export const DescribeForm = ({ draftClient }: { draftClient: DraftClient }): Rea
     <Screen
       header={<ScreenHeader title={t('create.describe')} />}
       footer={
-        isPending ? (
-          <CapsuleButton variant="secondary" label={t('common.cancel')} onPress={cancelRequest} />
-        ) : (
-          <CapsuleButton
-            icon="sparkles"
-            label={t('describe.generate')}
-            disabled={!isOnline || !draftRequestSchema.safeParse({ description }).success}
-            onPress={generateDraft}
-          />
-        )
+        <CapsuleButton
+          icon="sparkles"
+          label={t('describe.generate')}
+          disabled={
+            isPending || !isOnline || !draftRequestSchema.safeParse({ description }).success
+          }
+          onPress={generateDraft}
+        />
       }
     >
       <Column gap="md">
@@ -82,9 +86,12 @@ export const DescribeForm = ({ draftClient }: { draftClient: DraftClient }): Rea
         )}
       </Column>
       {isPending ? (
-        <LoadingIndicator label={t('describe.generating')} />
+        <Column>
+          <LoadingIndicator label={t('describe.generating')} />
+          <CapsuleButton variant="secondary" label={t('common.cancel')} onPress={cancelRequest} />
+        </Column>
       ) : (
-        <ExampleList description={description} onSelect={setDescription} />
+        <ExampleList hasOwnText={hasOwnText} onSelect={setDescription} />
       )}
     </Screen>
   );

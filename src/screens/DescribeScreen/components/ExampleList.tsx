@@ -16,17 +16,16 @@ const EXAMPLES = [
 ] as const;
 
 interface ExampleListProps {
-  description: string;
+  hasOwnText: boolean;
   onSelect: (example: string) => void;
 }
 
-export const ExampleList = ({ description, onSelect }: ExampleListProps): ReactNode => {
+export const ExampleList = ({ hasOwnText, onSelect }: ExampleListProps): ReactNode => {
   const { t } = useTranslation();
   const confirmDeletion = useConfirmDeletion();
   const texts = t('describe.examples', { returnObjects: true });
 
   const selectExample = async (text: string): Promise<void> => {
-    const hasOwnText = !['', ...Object.values(texts)].includes(description.trim());
     const prompt = {
       title: t('describe.replaceTitle'),
       message: t('describe.replaceMessage'),

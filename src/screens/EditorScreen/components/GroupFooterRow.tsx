@@ -1,8 +1,8 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CardSegment } from '@/components/ui/CardSegment';
 import { AddButton } from '@/components/ui/AddButton';
+import { CardSegment } from '@/components/ui/CardSegment';
 import { addStep } from '@/core/editor/itemEdits';
 
 import { useItemEdit } from '../hooks/useItemEdit';

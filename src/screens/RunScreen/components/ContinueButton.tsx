@@ -3,14 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Touchable } from '@/components/ui/Touchable';
-import { resumeRun, skipStep } from '@/core/run/runTransitions';
+import { continueRun } from '@/core/run/runTransitions';
 import { useRunController } from '@/state/run/runRuntime';
 import { RADII, SPACING } from '@/theme/metrics';
 
 import { useRunDisplay } from '../RunDisplayContext';
 import { RunText } from './RunText';
 
-/** Ends an untimed step. The next step starts at this tap, even if the run was paused. */
 export const ContinueButton = ({ detail }: { detail: string }): ReactNode => {
   const { t } = useTranslation();
   const { backgroundColor, foreground, isCompact, isLocked } = useRunDisplay();
@@ -20,7 +19,7 @@ export const ContinueButton = ({ detail }: { detail: string }): ReactNode => {
       aria-label={t('common.continue')}
       accessibilityHint={detail}
       disabled={isLocked}
-      onPress={() => applyTransition((run, nowMs) => skipStep(resumeRun(run, nowMs), nowMs))}
+      onPress={() => applyTransition(continueRun)}
       style={[styles.button, { height: isCompact ? 62 : 84, backgroundColor: foreground.text }]}
     >
       <RunText displaySize={isCompact ? 26 : 34} color={backgroundColor} isCentered>

@@ -74,8 +74,6 @@ const VibrationChoice = ({ cue, onChange }: CueSectionProps): ReactNode => {
 
 const CountdownLength = ({ cue, onChange, onFocus }: CueSectionProps): ReactNode => {
   const { t } = useTranslation();
-  // A countdown that ends with the step keeps doing so when its length changes.
-  const endsWithStep = cue.anchor === 'beforeEnd' && cue.offsetSec <= (cue.countdownSec ?? 0);
   return (
     <ControlRow title={t('cue.countdownLength')}>
       <NumberStepper
@@ -85,9 +83,7 @@ const CountdownLength = ({ cue, onChange, onFocus }: CueSectionProps): ReactNode
         maximum={TIMER_LIMITS.maxCountdownSec}
         unit={t('units.secondsSymbol')}
         onFocus={onFocus}
-        onChange={(countdownSec) =>
-          onChange({ countdownSec, offsetSec: endsWithStep ? countdownSec : cue.offsetSec })
-        }
+        onChange={(countdownSec) => onChange({ countdownSec })}
       />
     </ControlRow>
   );

@@ -17,7 +17,7 @@ export const MuteSettingLink = (): ReactNode => {
   return (
     <Touchable
       role="link"
-      onPress={() => navigation.popTo('Home', { screen: 'Settings' })}
+      onPress={() => navigation.navigate('SettingsFromSummary')}
       style={styles.link}
     >
       <Icon name="volume-mute-outline" size={16} tone="mutedText" />

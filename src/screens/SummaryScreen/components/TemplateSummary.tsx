@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
 
 import type { TemplateId } from '@/core/templates/templateIds';
+import { serializeDefinition } from '@/core/timer/serializeDefinition';
 import type { RunControls } from '@/core/timer/timerSchema';
 import { useSaveTimer, useTimers, useUpdateTimer } from '@/data/timerQueries';
 import { useOpenEditor } from '@/hooks/useOpenEditor';
@@ -18,7 +19,12 @@ export const TemplateSummary = ({ templateId }: { templateId: TemplateId }): Rea
   const { startTimer } = useRunLauncher();
 
   const [newCopy, setNewCopy] = useState(() => createFromTemplate(templateId));
-  const storedCopy = useTimers().find((timer) => timer.templateId === templateId);
+  // A copy in another language has the same `templateId` but other text.
+  const storedCopy = useTimers().find(
+    (timer) =>
+      timer.templateId === templateId &&
+      serializeDefinition(timer) === serializeDefinition(newCopy),
+  );
   const timer = storedCopy ?? newCopy;
 
   const changeRunControls = (runControls: RunControls): void => {

@@ -1,6 +1,7 @@
 import { getDisplayedTimeSec, getTotalRemainingSec } from '@/core/run/runProgress';
 import {
   advanceRun,
+  continueRun,
   extendStep,
   pauseRun,
   resumeRun,
@@ -10,7 +11,7 @@ import {
   startRun,
 } from '@/core/run/runTransitions';
 
-import { buildIntervalTimer, buildStep, buildTimer } from '../../../helpers/builders';
+import { buildIntervalTimer, buildStep, buildSteps, buildTimer } from '../../../helpers/builders';
 import { buildRunAt } from '../../../helpers/runs';
 
 const TIMER = buildIntervalTimer();
@@ -76,6 +77,12 @@ describe('±10 s', () => {
 });
 
 describe('an untimed step', () => {
+  it('is not ended by the second tap of a double tap on Continue', () => {
+    const run = buildRunAt(buildTimer({ items: buildSteps(3, { isManualAdvance: true }) }));
+
+    expect(continueRun(continueRun(run, 5000), 5200).state.flatIndex).toBe(1);
+  });
+
   it('counts up past its estimate', () => {
     expect(getDisplayedTimeSec(buildRunAt(UNTIMED_TIMER, 75_500), 75_500)).toBe(75);
   });
