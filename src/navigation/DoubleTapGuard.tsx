@@ -22,7 +22,9 @@ export const DoubleTapGuard = ({ children }: { children: ReactNode }): ReactNode
   return (
     <>
       {children}
-      {isBlocking && <View collapsable={false} style={StyleSheet.absoluteFill} />}
+      {isBlocking && (
+        <View testID="double-tap-guard" collapsable={false} style={StyleSheet.absoluteFill} />
+      )}
     </>
   );
 };

@@ -20,19 +20,31 @@ export const createAppDriver = (page, fontScale = 1) => {
     }).toPass({ intervals: [50] });
   };
 
+  const waitUntilTouchable = () =>
+    page
+      .getByTestId('double-tap-guard')
+      .filter({ visible: true })
+      .first()
+      .waitFor({ state: 'hidden' });
+
   // Sheets and dialogs come last in the document, above the screen that opened them.
   const getControl = (name, role = 'button') => page.getByRole(role, { name, exact: true }).last();
   const tapControl = async (name, role = 'button') => {
     await getControl(name, role).waitFor();
+    await waitUntilTouchable();
     await waitForSheetToOpen();
     await getControl(name, role).click();
+    await waitUntilTouchable();
   };
 
   return {
     getControl,
     tapControl,
     holdControl: (name) => getControl(name).click({ delay: LONG_PRESS_MS }),
-    fillField: (name, text) => getControl(name, 'textbox').fill(text),
+    fillField: async (name, text) => {
+      await tapControl(name, 'textbox');
+      await getControl(name, 'textbox').fill(text);
+    },
     getText: (text) => page.getByText(text, { exact: true }).filter({ visible: true }).last(),
     getLabel: (label) => page.getByLabel(label, { exact: true }).filter({ visible: true }).last(),
 

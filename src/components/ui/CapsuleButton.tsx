@@ -49,10 +49,9 @@ const styles = StyleSheet.create({
   button: {
     ...layoutStyles.centered,
     flexDirection: 'row',
-    gap: SPACING.sm,
+    gap: 6,
     minHeight: SIZES.control,
-    paddingHorizontal: SPACING.md,
-    paddingVertical: SPACING.xs,
+    padding: SPACING.xs,
     borderRadius: RADII.capsule,
   },
 });

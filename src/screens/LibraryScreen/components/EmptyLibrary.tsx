@@ -18,9 +18,8 @@ const EmptyReason = (): ReactNode => {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const { openBlankEditor } = useOpenEditor();
-  const { isPending, isError, refetch } = useTimersQuery();
+  const { isError, refetch } = useTimersQuery();
 
-  if (isPending) return <LoadingIndicator label={t('library.loading')} />;
   if (isError) return <ReadFailureMessage title={t('library.readFailedTitle')} onRetry={refetch} />;
   return (
     <StateMessage title={t('library.emptyTitle')} message={t('library.emptyMessage')}>
@@ -38,6 +37,8 @@ const EmptyReason = (): ReactNode => {
 /** Says why the list has no cards: no match, still loading, unreadable, or really empty. */
 export const EmptyLibrary = ({ isSearching }: { isSearching: boolean }): ReactNode => {
   const { t } = useTranslation();
+  const { isPending } = useTimersQuery();
+  if (isPending) return <LoadingIndicator label={t('library.loading')} />;
   if (isSearching) return <NoMatchMessage message={t('library.noMatchMessage')} />;
   return (
     <View style={styles.listItem}>

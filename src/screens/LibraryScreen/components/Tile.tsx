@@ -21,7 +21,7 @@ export const Tile = ({ title, detail, onPress, children }: TileProps): ReactNode
   const styles = useStyles();
   return (
     <Touchable aria-label={title} accessibilityHint={detail} onPress={onPress} style={styles.tile}>
-      <Column style={styles.illustration}>{children}</Column>
+      {children}
       <Column>
         <Typography variant="bodyStrong">{title}</Typography>
         <Typography variant="caption" tone="mutedText">
@@ -39,12 +39,11 @@ export const TileGrid = ({ children }: { children: ReactNode }): ReactNode => (
 );
 
 const useStyles = defineStyles((colors) => ({
-  illustration: { paddingRight: SPACING.sm },
   tile: {
     ...getCardStyle(colors),
     flexGrow: 1,
     gap: SPACING.md,
     padding: 15,
-    paddingRight: 2,
+    paddingRight: SPACING.sm,
   },
 }));

@@ -17,8 +17,8 @@ import { RunDisplayContext } from '../RunDisplayContext';
 import { LandscapeLayout } from './LandscapeLayout';
 import { PortraitLayout } from './PortraitLayout';
 
-/** The full-size layouts need this length on the window's long side. */
-const MIN_FULL_SIZE_LENGTH = 740;
+/** The height below the status bar that each full-size layout needs. */
+const MIN_FULL_SIZE_HEIGHTS = { portrait: 700, landscape: 380 };
 
 export const ActiveRun = ({ sample }: { sample: RunSample }): ReactNode => {
   const { width, height } = useWindowDimensions();
@@ -30,7 +30,8 @@ export const ActiveRun = ({ sample }: { sample: RunSample }): ReactNode => {
 
   const backgroundColor = getDisplayedColor(sample.run, sample.nowMs);
   const foreground = getForegroundColors(backgroundColor);
-  const isCompact = Math.max(width, height) < MIN_FULL_SIZE_LENGTH;
+  const orientation = width > height ? 'landscape' : 'portrait';
+  const isCompact = height - insets.top < MIN_FULL_SIZE_HEIGHTS[orientation];
 
   const isStepColor = backgroundColor === getCurrentStep(sample.run).step.color;
   const duration = isStepColor ? DURATIONS_MS.stepColor : DURATIONS_MS.colorCue;
@@ -62,7 +63,7 @@ export const ActiveRun = ({ sample }: { sample: RunSample }): ReactNode => {
         testID="run-background"
         style={[layoutStyles.flexible, safeAreaStyle, backgroundStyle]}
       >
-        {width > height ? <LandscapeLayout /> : <PortraitLayout />}
+        {orientation === 'landscape' ? <LandscapeLayout /> : <PortraitLayout />}
       </Animated.View>
     </RunDisplayContext>
   );
