@@ -64,8 +64,9 @@ test('failed read', async ({ app, page, captureScreen }) => {
   await captureScreen('library-read-failed');
 });
 
-test('unreadable data', async ({ app, captureScreen }) => {
+test('unreadable data', async ({ app, t, captureScreen }) => {
   await app.openApp({ timers: [...TIMERS, { name: 'Invalid' }] });
+  await app.getText(t('library.unreadableTitle')).waitFor();
   await captureScreen('library-unreadable');
 });
 
