@@ -3,9 +3,9 @@ import type { CreateId } from '@/core/timer/createTimer';
 import type { Timer } from '@/core/timer/timerSchema';
 import type { Backup } from '@/core/transfer/exportFile';
 import {
+  appendTimers,
+  compareTimers,
   listNewSessions,
-  listNewTimers,
-  mergeTimers,
   relinkSessions,
 } from '@/core/transfer/mergeImport';
 import type { ImportContent } from '@/core/transfer/parseImportFile';
@@ -47,23 +47,20 @@ export const createTransferRepository = (
     const storedSessions = await sessionRepository.listSessions(monthIds);
     return {
       content,
-      newTimers: listNewTimers(content.timers, await jsonStore.readValue(STORED_TIMERS)),
+      newTimers: compareTimers(content.timers, await jsonStore.readValue(STORED_TIMERS)).newTimers,
       newSessionCount: listNewSessions(content.sessions, storedSessions).length,
     };
   },
 
-  applyImport: async ({ timers, sessions, settings }) => {
-    const linkedSessions = relinkSessions(
-      sessions,
-      timers,
-      await jsonStore.readValue(STORED_TIMERS),
-    );
-    await jsonStore.updateValues(async (stageUpdate) => {
-      await stageUpdate(STORED_TIMERS, (storedTimers) =>
-        mergeTimers(timers, storedTimers, createId),
-      );
+  applyImport: ({ timers, sessions, settings }) =>
+    jsonStore.updateValues(async (stageUpdate) => {
+      let linkedSessions = sessions;
+      await stageUpdate(STORED_TIMERS, (storedTimers) => {
+        const { newTimers, storedIdsByImportedId } = compareTimers(timers, storedTimers);
+        linkedSessions = relinkSessions(sessions, storedIdsByImportedId);
+        return appendTimers(newTimers, storedTimers, createId);
+      });
       await stageSessions(stageUpdate, linkedSessions);
       if (settings) await stageUpdate(STORED_SETTINGS, () => settings);
-    });
-  },
+    }),
 });

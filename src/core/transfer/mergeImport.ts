@@ -3,23 +3,38 @@ import type { CreateId } from '../timer/createTimer';
 import { serializeDefinition } from '../timer/serializeDefinition';
 import type { Timer } from '../timer/timerSchema';
 
-/** Keeps the imported timers whose name, steps or cues differ from those of every stored timer. */
-export const listNewTimers = (
+export interface TimerComparison {
+  /** The imported timers whose name, steps or cues differ from those of every stored timer. */
+  newTimers: Timer[];
+  /** Maps each other imported timer to its stored equal, unless its own id is stored. */
+  storedIdsByImportedId: Map<string, string>;
+}
+
+export const compareTimers = (
   importedTimers: readonly Timer[],
   storedTimers: readonly Timer[],
-): Timer[] => {
-  const storedDefinitions = new Set(storedTimers.map(serializeDefinition));
-  return importedTimers.filter((timer) => !storedDefinitions.has(serializeDefinition(timer)));
+): TimerComparison => {
+  const storedIds = new Set(storedTimers.map(({ id }) => id));
+  const storedIdsByDefinition = new Map(
+    storedTimers.map((timer) => [serializeDefinition(timer), timer.id]),
+  );
+  const comparison: TimerComparison = { newTimers: [], storedIdsByImportedId: new Map() };
+  for (const timer of importedTimers) {
+    const storedId = storedIdsByDefinition.get(serializeDefinition(timer));
+    if (storedId === undefined) comparison.newTimers.push(timer);
+    else if (!storedIds.has(timer.id)) comparison.storedIdsByImportedId.set(timer.id, storedId);
+  }
+  return comparison;
 };
 
-/** Appends the new timers. One whose id is in use gets a new id, so that nothing is replaced. */
-export const mergeTimers = (
-  importedTimers: readonly Timer[],
+/** Appends `newTimers`. One whose id is in use gets a new id, so that nothing is replaced. */
+export const appendTimers = (
+  newTimers: readonly Timer[],
   storedTimers: readonly Timer[],
   createId: CreateId,
 ): Timer[] => {
   const usedIds = new Set(storedTimers.map(({ id }) => id));
-  const addedTimers = listNewTimers(importedTimers, storedTimers).map((timer) => {
+  const addedTimers = newTimers.map((timer) => {
     const id = usedIds.has(timer.id) ? createId() : timer.id;
     usedIds.add(id);
     return { ...timer, id };
@@ -40,21 +55,9 @@ export const listNewSessions = (
 /** Points the sessions of each timer that an import skips at the equal timer that is stored. */
 export const relinkSessions = (
   sessions: readonly Session[],
-  importedTimers: readonly Timer[],
-  storedTimers: readonly Timer[],
-): Session[] => {
-  const storedIdsByDefinition = new Map(
-    storedTimers.map((timer) => [serializeDefinition(timer), timer.id]),
-  );
-  const storedIdsByImportedId = new Map(
-    importedTimers.map((timer) => [
-      timer.id,
-      storedIdsByDefinition.get(serializeDefinition(timer)),
-    ]),
-  );
-  for (const { id } of storedTimers) storedIdsByImportedId.delete(id);
-  return sessions.map((session) => ({
+  storedIdsByImportedId: ReadonlyMap<string, string>,
+): Session[] =>
+  sessions.map((session) => ({
     ...session,
     timerId: storedIdsByImportedId.get(session.timerId) ?? session.timerId,
   }));
-};
