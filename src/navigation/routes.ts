@@ -2,6 +2,8 @@ import {
   CommonActions,
   type NavigationState,
   type NavigatorScreenParams,
+  StackActions,
+  type StackActionType,
   useNavigation,
 } from '@react-navigation/native';
 import type {
@@ -41,6 +43,10 @@ export type ScreenProps<Name extends keyof StackParamList> = NativeStackScreenPr
 >;
 
 export const useStackNavigation = (): NativeStackNavigationProp<StackParamList> => useNavigation();
+
+/** Not a constant: React Navigation applies each nested `params` object only once. */
+export const returnToLibrary = (): StackActionType =>
+  StackActions.popTo('Home', { screen: 'Library' });
 
 /** Returns an action that replaces everything above Home with one screen. Home keeps its state. */
 export const replaceStackWith =

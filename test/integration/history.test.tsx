@@ -152,3 +152,12 @@ it.each([[['Intervals', 'Delete', 'Delete']], [['Clear history', 'Clear']]])(
     expect(screen.getByText('No sessions yet')).toBeOnTheScreen();
   },
 );
+
+it('returns to the Library after each run that starts from History', async () => {
+  await launchIntoRun(TIMER);
+  await tapControls('Stop', 'Stop', 'Back to Library', 'Open menu', 'History');
+
+  await tapControls('Intervals', 'Run again', 'Stop', 'Stop', 'Back to Library');
+
+  expect(screen.getByText('My timers')).toBeOnTheScreen();
+});

@@ -149,21 +149,13 @@ it('passes "Play in silent mode" to the sound player', async () => {
 
 it('keeps time when audio, haptics, speech, keep-awake, notifications and storage all fail', async () => {
   const services = await launchWithTimer(TIMER, { settings: { isSpeechEnabled: true } });
-  const {
-    soundPlayer,
-    vibrator,
-    speechSynthesizer,
-    screenWakeLock,
-    notificationScheduler,
-    keyValueStore,
-  } = services;
   const methods = [
-    soundPlayer,
-    vibrator,
-    speechSynthesizer,
-    screenWakeLock,
-    notificationScheduler,
-    keyValueStore,
+    services.soundPlayer,
+    services.vibrator,
+    services.speechSynthesizer,
+    services.screenWakeLock,
+    services.notificationScheduler,
+    services.keyValueStore,
   ]
     .flatMap(Object.values)
     .filter(jest.isMockFunction);

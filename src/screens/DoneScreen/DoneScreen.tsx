@@ -7,13 +7,12 @@ import { SessionOverview } from '@/components/sessions/SessionOverview';
 import { ShareSessionButton } from '@/components/sessions/ShareSessionButton';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { CapsuleButton } from '@/components/ui/CapsuleButton';
-import { Notice } from '@/components/ui/Notice';
+import { SaveFailureNotice } from '@/components/ui/SaveFailureNotice';
 import { useExclusiveAction } from '@/components/ui/useExclusiveAction';
 import { useAddSession } from '@/data/sessionQueries';
 import { useRunLauncher } from '@/hooks/useRunLauncher';
 import { useTimerLookup } from '@/hooks/useTimerLookup';
-import type { ScreenProps } from '@/navigation/routes';
-import { getFailureCause } from '@/storage/storageError';
+import { returnToLibrary, type ScreenProps } from '@/navigation/routes';
 
 export const DoneScreen = ({ route, navigation }: ScreenProps<'Done'>): ReactNode => {
   const { t } = useTranslation();
@@ -21,7 +20,7 @@ export const DoneScreen = ({ route, navigation }: ScreenProps<'Done'>): ReactNod
   const findTimer = useTimerLookup();
   const timer = findTimer(session.timerId);
   const startTimer = useExclusiveAction(useRunLauncher().startTimer);
-  const openLibrary = (): void => navigation.popTo('Home', { screen: 'Library' });
+  const openLibrary = (): void => navigation.dispatch(returnToLibrary());
 
   const { mutate: addSession, error } = useAddSession();
   useEffect(() => addSession(session), [addSession, session]);
@@ -48,19 +47,13 @@ export const DoneScreen = ({ route, navigation }: ScreenProps<'Done'>): ReactNod
         </ButtonRow>
       }
     >
-      {error && (
-        <Notice
-          variant="error"
-          title={t('storage.saveFailed')}
-          message={`${t('session.notRecorded')} ${t(`storage.causes.${getFailureCause(error)}`)}`}
-        >
-          <CapsuleButton
-            variant="secondary"
-            label={t('common.tryAgain')}
-            onPress={() => addSession(session)}
-          />
-        </Notice>
-      )}
+      <SaveFailureNotice error={error} consequence={t('session.notRecorded')}>
+        <CapsuleButton
+          variant="secondary"
+          label={t('common.tryAgain')}
+          onPress={() => addSession(session)}
+        />
+      </SaveFailureNotice>
       <SessionOverview session={session} />
     </Screen>
   );

@@ -14,7 +14,7 @@ import { StatisticRow } from '@/components/ui/StatisticRow';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { Typography } from '@/components/ui/Typography';
 import { useApplyImport } from '@/data/transferQueries';
-import { useStackNavigation } from '@/navigation/routes';
+import { returnToLibrary, useStackNavigation } from '@/navigation/routes';
 import type { ImportPreview } from '@/storage/transferRepository';
 
 import { InvalidEntryList } from './InvalidEntryList';
@@ -40,7 +40,7 @@ export const ImportReview = ({ fileName, preview }: ImportReviewProps): ReactNod
   const importContent = (): void => {
     const onSuccess = (): void => {
       showToast({ title: t('transfer.imported') });
-      navigation.popTo('Home', { screen: 'Library' });
+      navigation.dispatch(returnToLibrary());
     };
     applyImport(
       { ...content, settings: shouldApplySettings ? content.settings : null },

@@ -12,8 +12,8 @@ import { useRunConfirmations } from '../hooks/useRunConfirmations';
 import { useRunDisplay } from '../RunDisplayContext';
 import { RunText } from './RunText';
 
-const SIZES = { primary: 88, secondary: 56 };
-const COMPACT_SIZES = { primary: 64, secondary: 44 };
+const BUTTON_DIAMETERS = { primary: 88, secondary: 56 };
+const COMPACT_BUTTON_DIAMETERS = { primary: 64, secondary: 44 };
 
 interface TransportButtonProps {
   command: 'pause' | 'resume' | 'stop' | 'back' | 'skip' | 'restart';
@@ -30,7 +30,9 @@ const TransportButton = ({
 }: TransportButtonProps): ReactNode => {
   const { t } = useTranslation();
   const { backgroundColor, foreground, isCompact } = useRunDisplay();
-  const size = (isCompact ? COMPACT_SIZES : SIZES)[isPrimary ? 'primary' : 'secondary'];
+  const size = (isCompact ? COMPACT_BUTTON_DIAMETERS : BUTTON_DIAMETERS)[
+    isPrimary ? 'primary' : 'secondary'
+  ];
   const label = t(`run.${command}`);
   return (
     <Touchable aria-label={label} onPress={onPress} style={styles.button}>

@@ -11,14 +11,14 @@ import { useTimers, useUpdateTimer } from '@/data/timerQueries';
 import { useOpenEditor } from '@/hooks/useOpenEditor';
 import { useRunLauncher } from '@/hooks/useRunLauncher';
 import { useTimerActions } from '@/hooks/useTimerActions';
-import { useStackNavigation } from '@/navigation/routes';
+import { returnToLibrary, useStackNavigation } from '@/navigation/routes';
 
 import { SummaryLayout } from './SummaryLayout';
 
 export const StoredTimerSummary = ({ timerId }: { timerId: string }): ReactNode => {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
-  const openLibrary = (): void => navigation.popTo('Home', { screen: 'Library' });
+  const openLibrary = (): void => navigation.dispatch(returnToLibrary());
   const timer = useTimers().find(({ id }) => id === timerId);
   const { mutate: updateTimer } = useUpdateTimer();
   const { openEditor } = useOpenEditor();
